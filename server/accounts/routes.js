@@ -1,0 +1,2 @@
+export function accountRoutes() {}
+export function accountPages() {}

@@ -1,0 +1,28 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { addAccountCommands } from '../accounts/commands.js';
+import { addDemoCommand } from '../demo/commands.js';
+import { addSetupCommand } from '../estate/commands.js';
+import { addImportCommands } from '../imports/commands.js';
+import { addBackupCommands } from '../operations/commands.js';
+import { addServeCommand } from './serveCommand.js';
+
+const program = new Command('emc').description('Energy monitoring and tenant billing');
+addDemoCommand(program);
+addServeCommand(program);
+addSetupCommand(program);
+addImportCommands(program);
+addAccountCommands(program);
+addBackupCommands(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // Refusals and system errors carry a code and explain themselves; anything else is our fault.
+  const message = error.code ? error.message : error.stack;
+  process.stderr.write(`emc: ${message}\n`);
+  if (process.argv.includes('--json')) {
+    process.stdout.write(`${JSON.stringify({ code: error.code ?? 'failed', message })}\n`);
+  }
+  process.exitCode = 1;
+}

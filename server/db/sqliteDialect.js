@@ -1,0 +1,122 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import Database from 'better-sqlite3';
+import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { unavailable } from '../support/errors.js';
+
+// Kysely's own SQLite driver has one connection, prepares every statement anew, and blocks the
+// event loop while another process writes. Here reads go on beside a transaction, and writers queue.
+
+const LOCK_PATIENCE_MS = 30_000;
+const LOCK_POLL_MS = 4;
+
+class Handle {
+  #statements = new LRUCache({ max: 400, memoMethod: (text) => this.database.prepare(text) });
+
+  constructor(file) {
+    this.database = new Database(file);
+    this.database.pragma('journal_mode = WAL');
+    this.database.pragma('synchronous = FULL');
+    this.database.pragma('foreign_keys = ON');
+  }
+
+  isReadOnly(text) {
+    return this.#statements.memo(text).readonly;
+  }
+
+  run(text, parameters = []) {
+    const statement = this.#statements.memo(text);
+    if (statement.reader) return { rows: statement.all(parameters) };
+    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+  }
+}
+
+class Connection {
+  endTurn = null;
+
+  constructor(driver) {
+    this.driver = driver;
+  }
+
+  async executeQuery({ sql, parameters }) {
+    const { reader, writer } = this.driver;
+    if (this.endTurn) return writer.run(sql, parameters);
+    if (reader?.isReadOnly(sql)) return reader.run(sql, parameters);
+    const endTurn = await this.driver.takeTurn();
+    try {
+      return await this.driver.whenUnlocked(sql, parameters);
+    } finally {
+      endTurn();
+    }
+  }
+}
+
+class Driver {
+  #lastTurn = Promise.resolve();
+
+  constructor(file) {
+    this.file = file;
+  }
+
+  async init() {
+    this.writer = new Handle(this.file);
+    this.writer.database.pragma('busy_timeout = 0');
+    this.reader = this.writer.database.memory ? null : new Handle(this.file);
+  }
+
+  takeTurn() {
+    const previous = this.#lastTurn;
+    return new Promise((granted) => {
+      this.#lastTurn = new Promise((endTurn) => previous.then(() => granted(endTurn)));
+    });
+  }
+
+  async whenUnlocked(text, parameters) {
+    const deadline = Date.now() + LOCK_PATIENCE_MS;
+    while (Date.now() < deadline) {
+      try {
+        return this.writer.run(text, parameters);
+      } catch (error) {
+        if (!error.code?.startsWith('SQLITE_BUSY')) throw error;
+        await sleep(LOCK_POLL_MS);
+      }
+    }
+    throw unavailable('Another process is holding the database. Try again.', 'database_busy');
+  }
+
+  async acquireConnection() {
+    return new Connection(this);
+  }
+
+  async beginTransaction(connection) {
+    connection.endTurn = await this.takeTurn();
+    await this.whenUnlocked('begin immediate');
+  }
+
+  async commitTransaction() {
+    this.writer.run('commit');
+  }
+
+  async rollbackTransaction() {
+    // SQLite has already rolled back after some errors, such as a full disk.
+    if (this.writer.database.inTransaction) this.writer.run('rollback');
+  }
+
+  async releaseConnection(connection) {
+    connection.endTurn?.();
+    connection.endTurn = null;
+  }
+
+  async destroy() {
+    await this.#lastTurn;
+    this.reader?.database.close();
+    this.writer?.database.close();
+  }
+}
+
+export const sqliteDialect = (file) => ({
+  createDriver: () => new Driver(file),
+  createAdapter: () => new SqliteAdapter(),
+  createIntrospector: (db) => new SqliteIntrospector(db),
+  createQueryCompiler: () => new SqliteQueryCompiler(),
+});
