@@ -1,2 +1,7 @@
-export function accountRoutes() {}
+import { sessionRoutes } from './sessionRoutes.js';
+
+export function accountRoutes(app, platform) {
+  sessionRoutes(app, platform);
+}
+
 export function accountPages() {}
