@@ -108,6 +108,7 @@ export async function up(db, types) {
     .addColumn('tariffId', 'text', mayBelongTo('tariffs'))
     .addColumn('startsAt', 'bigint', required)
     .addColumn('endsAt', 'bigint')
+    .addColumn('formerDates', 'text')
     .addUniqueConstraint('stays_start', ['meterId', 'startsAt'])
     .execute();
   await createIndex(db, 'stays', ['tenantId']);

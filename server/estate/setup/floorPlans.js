@@ -1,0 +1,51 @@
+import { createHash } from 'node:crypto';
+import { readFile, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { insertRows } from '../../db/bulk.js';
+import { problemAt } from './problems.js';
+
+const LARGEST_PLAN = 5 * 1024 * 1024;
+
+// Each type by how its first bytes read as Latin-1.
+const SIGNATURES = {
+  'image/png': /^\x89PNG/,
+  'image/jpeg': /^\xff\xd8\xff/,
+  'image/webp': /^RIFF.{4}WEBP/s,
+  'image/svg+xml': /<svg[\s>]/,
+};
+
+async function readImage(file, refuse) {
+  const found = await stat(file).catch(() => null);
+  if (!found?.isFile()) throw refuse('was not found. Give its path from the setup file’s folder');
+  if (found.size > LARGEST_PLAN) throw refuse('is over 5 MB. Save it smaller');
+  const image = await readFile(file);
+  const start = image.toString('latin1', 0, 4096);
+  const contentType = Object.keys(SIGNATURES).find((type) => SIGNATURES[type].test(start));
+  if (!contentType) throw refuse('is not a PNG, JPEG, WebP or SVG image');
+  return { image, contentType, hash: createHash('sha256').update(image).digest('base64url') };
+}
+
+export async function readPlans(sites = [], baseDir) {
+  const read = [];
+  for (const [siteIndex, { ref, plans = [] }] of sites.entries()) {
+    for (const [index, plan] of plans.entries()) {
+      const refuse = (why) =>
+        problemAt(['sites', siteIndex, 'plans', index, 'image'], `"${plan.image}" ${why}.`);
+      const image = await readImage(path.resolve(baseDir, plan.image), refuse);
+      read.push({ ...plan, ...image, site: ref });
+    }
+  }
+  return read;
+}
+
+/** Marks the floors whose plan is new, and gives a function that stores those plans. */
+export function mergePlans(draft, plans) {
+  const rows = new Map();
+  for (const { site, building, floor: name, image, contentType, hash } of plans) {
+    const floor = draft.floorOf(draft.sites.get(site), building, name);
+    if (draft.update('floors', floor, { planHash: hash }).length > 0) {
+      rows.set(floor, { floorId: floor.id, contentType, image });
+    }
+  }
+  return (trx) => insertRows(trx, 'floorPlans', [...rows.values()], { replaceOn: ['floorId'] });
+}
