@@ -1,0 +1,76 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { startStandIn } from '../../server/testing/standIn.cjs';
+
+// Chromium logs every refused or failed request, and tests cause those on purpose.
+const FAILED_REQUEST = /^Failed to load resource/;
+
+export const test = base.extend({
+  /** What the stand-in starts with, such as `now`. Setting it gives the file a worker of its own. */
+  standInOptions: [{}, { scope: 'worker', option: true }],
+
+  workerStandIn: [
+    async ({ standInOptions }, use) => {
+      const standIn = await startStandIn(standInOptions);
+      await use(standIn);
+      await standIn.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  workerDemo: [
+    async ({ standInOptions }, use) => {
+      const standIn = await startStandIn(standInOptions);
+      await use({ ...standIn, ids: await standIn.seedDemo() });
+      await standIn.stop();
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  /** An empty server for this test alone. */
+  async standIn({ workerStandIn }, use) {
+    await use(workerStandIn);
+    await workerStandIn.reset();
+  },
+
+  /** The demo organisation, shared between tests. One that changes it seeds its own `standIn`. */
+  async demo({ workerDemo }, use) {
+    await use(workerDemo);
+    await workerDemo.clearFaults();
+  },
+
+  /** Fails the test on an uncaught error or a console error, unless it matches a pattern pushed here. */
+  expectedErrors: [
+    async ({ context }, use) => {
+      const [expected, errors] = [[FAILED_REQUEST], []];
+      context.on('weberror', (event) => errors.push(event.error().message));
+      context.on('console', (entry) => entry.type() === 'error' && errors.push(entry.text()));
+      await use(expected);
+      expect(errors.filter((text) => !expected.some((pattern) => pattern.test(text)))).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export { expect };
+
+/** Opens a real invitation in the web app, which then shows Unlock setup. */
+export async function openInvitation(page, standIn, who) {
+  const { code } = await standIn.invite(who);
+  await page.goto(`${standIn.url}/#invite=${code}`);
+}
+
+/** Signs in by invitation and skips Unlock setup, so the session lasts until the page reloads. */
+export async function signIn(page, standIn, who) {
+  await openInvitation(page, standIn, who);
+  await page.getByRole('button', { name: 'Skip for now' }).click();
+}
+
+/** Fails on anything that axe rates serious or critical on the page as it stands. */
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+  expect(serious).toEqual([]);
+}
