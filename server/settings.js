@@ -11,4 +11,5 @@ export const settingsFrom = (env) => ({
   mailFrom: env.MAIL_FROM || null,
   mqttUrl: env.MQTT_URL || null,
   pushRelayUrl: env.PUSH_RELAY_URL || null,
+  pushIosTopic: env.PUSH_IOS_TOPIC || 'org.energycompanion.app',
 });
