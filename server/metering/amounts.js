@@ -1,0 +1,18 @@
+import Big from 'big.js';
+
+// Use is kept in whole millionths of the meter's unit, so that sums are exact in any order.
+export const MICRO = 1e6;
+
+export const toMicro = (value) => Math.round(value * MICRO);
+
+/** A stored amount as a decimal in the meter's unit, after its multiplier. */
+export const quantityOf = (meter, micro) => new Big(micro).times(meter.multiplier).times('1e-6');
+
+/**
+ * The part of a measure's amount that falls before `instant`, at an even rate. Differences of this
+ * add up to the whole amount, however it is cut.
+ */
+export function amountBefore({ from, to, amount }, instant) {
+  if (instant >= to) return amount;
+  return instant <= from ? 0 : Math.round(amount * ((instant - from) / (to - from)));
+}

@@ -1,0 +1,58 @@
+import { dateOfDay, dayOfDate, MINUTE } from '../support/calendar.js';
+import { problemWith } from './checkReading.js';
+import { storeReadings } from './storeReadings.js';
+
+const ISO_WITH_OFFSET =
+  /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(?::\d\d(?:\.\d{1,9})?)?(?:Z|[+-]\d\d:?\d\d)$/i;
+
+/** Epoch milliseconds, or NaN. */
+export function parseInstant(text) {
+  if (typeof text !== 'string' || !ISO_WITH_OFFSET.test(text)) return NaN;
+  const instant = Date.parse(text);
+  if (Number.isNaN(instant) || text.slice(8, 10) < '29') return instant;
+  // Date.parse takes 30 February for a day in March.
+  const date = text.slice(0, 10);
+  return dateOfDay(dayOfDate(date)) === date ? instant : NaN;
+}
+
+/** The meters in a call mostly share their times. */
+function rememberingParser() {
+  const known = new Map();
+  return (text) => {
+    let instant = known.get(text);
+    if (instant === undefined) known.set(text, (instant = parseInstant(text)));
+    return instant;
+  };
+}
+
+function toReading(meter, { at, register, power, start, minutes, value }, instantOf) {
+  if (start == null) return { meter, at: instantOf(at), register, power };
+  const duration = typeof minutes === 'number' ? minutes * MINUTE : NaN;
+  return { meter, start: instantOf(start), duration, value };
+}
+
+function problemWithSender(sent, meter, siteId) {
+  if (typeof sent?.serial !== 'string') return 'it has no serial';
+  if (!meter) return 'unknown serial';
+  if (meter.siteId !== siteId) return "the meter is at another site than this key's";
+  const isBothKinds = sent.start != null && (sent.at ?? sent.register ?? sent.power) != null;
+  return isBothKinds ? 'it mixes the fields of a read and of an interval' : null;
+}
+
+/** Stores a gateway's good readings, and says what is wrong with each of the others. */
+export async function ingest(platform, { orgId, siteId }, sentReadings) {
+  const { metersBySerial } = await platform.estates.get(orgId);
+  const now = platform.now();
+  const instantOf = rememberingParser();
+  const readings = [];
+  const rejected = [];
+  sentReadings.forEach((sent, index) => {
+    const meter = metersBySerial.get(sent?.serial);
+    const senderProblem = problemWithSender(sent, meter, siteId);
+    const reading = senderProblem ? null : toReading(meter, sent, instantOf);
+    const reason = senderProblem ?? problemWith(reading, now);
+    if (reason) rejected.push({ index, reason });
+    else readings.push(reading);
+  });
+  return { ...(await storeReadings(platform, readings, { live: true })), rejected };
+}

@@ -1,0 +1,41 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { chunksOf } from '../support/collections.js';
+import { unpackSlots } from './slots.js';
+
+const TOTALS = ['meterId', 'day', 'total', 'flags', 'knownSlots', 'opening', 'closing'];
+// A few milliseconds of reading, after which other requests get their turn.
+const ROWS_PER_QUERY = 2000;
+
+/** Calls `visit` with each stored day of the meters, each meter's in day order. */
+export async function forEachDay(db, meters, { firstDay, endDay, withSlots }, visit) {
+  const perQuery = Math.floor(ROWS_PER_QUERY / Math.max(1, endDay - firstDay));
+  const ids = meters.map((meter) => meter.id);
+  let isFirst = true;
+  for (const chunk of chunksOf(ids, Math.min(Math.max(perQuery, 1), 500))) {
+    if (!isFirst) await letOthersRun();
+    isFirst = false;
+    const rows = await db
+      .selectFrom('meterDays')
+      .select(withSlots ? [...TOTALS, 'slots'] : TOTALS)
+      .where('meterId', 'in', chunk)
+      .where('day', '>=', firstDay)
+      .where('day', '<', endDay)
+      .orderBy('meterId')
+      .orderBy('day')
+      .execute();
+    for (const row of rows) visit(withSlots ? unpackSlots(row) : row);
+  }
+}
+
+async function daysByMeter(db, meters, range) {
+  const days = new Map(meters.map((meter) => [meter.id, []]));
+  await forEachDay(db, meters, range, (row) => days.get(row.meterId).push(row));
+  return days;
+}
+
+/** Each meter's site-local days with their slots, by meter id. A day with nothing known has no row. */
+export const loadDays = (db, meters, firstDay, endDay) =>
+  daysByMeter(db, meters, { firstDay, endDay, withSlots: true });
+
+export const loadDayTotals = (db, meters, firstDay, endDay) =>
+  daysByMeter(db, meters, { firstDay, endDay, withSlots: false });

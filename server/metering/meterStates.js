@@ -1,0 +1,58 @@
+import { isOffline } from '#rules/presence';
+import { convertUnit, unitFamily } from '#rules/units';
+import { chunksOf } from '../support/collections.js';
+import { MICRO } from './amounts.js';
+
+export const blankState = (meter) => ({
+  meterId: meter.id,
+  orgId: meter.orgId,
+  siteId: meter.siteId,
+  revision: 0,
+  pastRevision: 0,
+  lastSeenAt: null,
+  liveSeenAt: null,
+  arrivedAt: null,
+  power: null,
+  powerAt: null,
+  rate: null,
+  rateAt: null,
+  register: null,
+  registerAt: null,
+  fellAt: null,
+  lastResetAt: null,
+  firstDay: null,
+  lastDay: null,
+  firstRegisterDay: null,
+  lastRegisterDay: null,
+  longestInterval: null,
+});
+
+/**
+ * The latest of each meter that has readings, by meter id: of an organisation, a site or a list.
+ * `afterRevision` leaves out those not written since a site's `readingsRevision` had that value.
+ */
+export async function loadStates(db, { orgId, siteId, meterIds, afterRevision }) {
+  let all = db.selectFrom('meterStates').selectAll();
+  if (afterRevision != null) all = all.where('revision', '>', afterRevision);
+  const queries = meterIds
+    ? [...chunksOf(meterIds, 500)].map((ids) => all.where('meterId', 'in', ids))
+    : [siteId ? all.where('siteId', '=', siteId) : all.where('orgId', '=', orgId)];
+  const states = new Map();
+  for (const query of queries) {
+    for (const state of await query.execute()) states.set(state.meterId, state);
+  }
+  return states;
+}
+
+/** Power that flows the other way belongs to an export meter, not to this one. */
+export const kwOf = (meter, power) =>
+  Math.round(Math.max(0, power) * meter.multiplier * MICRO) / MICRO;
+
+/** kW, or the meter's unit an hour for a volume. Null unless a reading of the last 15 minutes tells. */
+export function liveValueOf(meter, state, now) {
+  if (!state || isOffline(state.lastSeenAt, now)) return null;
+  const isEnergy = unitFamily(meter.unit) === 'energy';
+  if (isEnergy && !isOffline(state.powerAt, now)) return kwOf(meter, state.power);
+  if (isOffline(state.rateAt, now)) return null;
+  return kwOf(meter, isEnergy ? convertUnit(state.rate, meter.unit, 'kWh') : state.rate);
+}

@@ -1,0 +1,140 @@
+import { insertRows } from '../db/bulk.js';
+import { recordEvents } from '../events/recordEvents.js';
+import { HOUR, MINUTE, periodOfDay, shiftPeriod } from '../support/calendar.js';
+import { MICRO } from './amounts.js';
+import { packSlots } from './slots.js';
+import { spreadOverDays } from './spreadOverDays.js';
+import { extentOf, reachesBeyond } from './timeline.js';
+
+// A coarse register read every few seconds moves in jerks, so its rate is a mean over this long.
+const RATE_OVER = 5 * MINUTE;
+const MOST_DAYS_HELD = 4000;
+
+export const wholeDays = ({ calendar }, { from, to }) => ({
+  from: calendar.startOfDay(calendar.dayOf(from)),
+  to: calendar.startOfDay(calendar.dayOf(to - 1) + 1),
+});
+
+/** Takes the sites' write locks, always in the same order, and gives their new revisions. */
+export async function lockSites(trx, meters) {
+  const revisions = new Map();
+  for (const siteId of [...new Set(meters.map((meter) => meter.siteId))].sort()) {
+    const { readingsRevision } = await trx
+      .updateTable('sites')
+      .set((site) => ({ readingsRevision: site('readingsRevision', '+', 1) }))
+      .where('id', '=', siteId)
+      .returning('readingsRevision')
+      .executeTakeFirstOrThrow();
+    revisions.set(siteId, readingsRevision);
+  }
+  return revisions;
+}
+
+function noteLatestRate(state, measures) {
+  const last = measures.at(-1);
+  if (!last || last.to < state.rateAt) return;
+  let { from, amount } = last;
+  for (let index = measures.length - 2; last.to - from < RATE_OVER; index -= 1) {
+    if (measures[index]?.to !== from) break;
+    from = measures[index].from;
+    amount += measures[index].amount;
+  }
+  state.rate = amount / MICRO / ((last.to - from) / HOUR);
+  state.rateAt = last.to;
+}
+
+/** Derives use from changed timelines, and writes it all in a few statements. */
+export class MeteringWrites {
+  #trx;
+  #revisions;
+  #pastBefore;
+  #rows = { pages: [], days: [], months: [], states: [], events: [] };
+
+  /** A change to use before `pastBefore` moves the meter's `pastRevision` too. */
+  constructor(trx, revisions, pastBefore = Infinity) {
+    this.#pastBefore = pastBefore;
+    this.#trx = trx;
+    this.#revisions = revisions;
+  }
+
+  /** `span` is where the meter's use may have changed, if anywhere. */
+  async add(timeline, span) {
+    const { meter, state, pages } = timeline;
+    state.revision = this.#revisions.get(meter.siteId);
+    state.siteId = meter.siteId;
+    if (span) await this.#derive(timeline, span);
+    for (const page of pages.changedPages()) this.#rows.pages.push(page.toRow());
+    this.#rows.states.push(state);
+    if (this.#rows.days.length > MOST_DAYS_HELD) await this.flush();
+  }
+
+  async #derive(timeline, span) {
+    const { meter, state } = timeline;
+    let window = wholeDays(meter.site, span);
+    let measures = await timeline.measures(window);
+    // A long measure that overlaps the change is shared out afresh along its whole length.
+    const reach = extentOf(measures.filter(({ from, to }) => to > span.from && from < span.to));
+    if (reachesBeyond(reach, window)) {
+      window = wholeDays(meter.site, extentOf([reach, window]));
+      measures = await timeline.measures(window);
+    }
+    const days = spreadOverDays(meter, measures, window);
+    await this.#replaceDays(meter, days);
+    await this.#replaceResetEvents(timeline, window, measures);
+    noteLatestRate(state, measures);
+
+    if (window.from < this.#pastBefore) state.pastRevision = state.revision;
+
+    const { id: meterId, orgId, siteId } = meter;
+    const lastPeriod = periodOfDay(days.at(-1).day);
+    for (let period = periodOfDay(days[0].day); ; period = shiftPeriod(period, 1)) {
+      this.#rows.months.push({ orgId, siteId, period, meterId, revision: state.revision });
+      if (period === lastPeriod) break;
+    }
+  }
+
+  async #replaceDays({ id: meterId }, days) {
+    if (days.some((row) => row.knownSlots === 0)) {
+      await this.#trx
+        .deleteFrom('meterDays')
+        .where('meterId', '=', meterId)
+        .where((row) => row.between('day', days[0].day, days.at(-1).day))
+        .execute();
+    }
+    for (const row of days) {
+      if (row.knownSlots === 0) continue;
+      const { day, total, flags, knownSlots, opening, closing } = row;
+      const slots = packSlots(row);
+      this.#rows.days.push({ meterId, day, total, flags, knownSlots, opening, closing, slots });
+    }
+  }
+
+  // A late read can show that what looked like a reset was not one.
+  async #replaceResetEvents({ meter, state }, window, measures) {
+    if (state.lastResetAt > window.from) {
+      await this.#trx
+        .deleteFrom('events')
+        .where('meterId', '=', meter.id)
+        .where('type', '=', 'reset')
+        .where((event) => event.between('at', window.from + 1, window.to))
+        .execute();
+    }
+    for (const { reset, to: at, opening, closing } of measures) {
+      if (!reset || at <= window.from || at > window.to) continue;
+      const message = `${meter.name}: the register was reset from ${opening} to ${closing} ${meter.unit}.`;
+      this.#rows.events.push({ meter, type: 'reset', message, at });
+      state.lastResetAt = Math.max(state.lastResetAt, at);
+    }
+  }
+
+  async flush() {
+    const trx = this.#trx;
+    const { pages, days, months, states, events } = this.#rows;
+    this.#rows = { pages: [], days: [], months: [], states: [], events: [] };
+    await insertRows(trx, 'readingPages', pages, { replaceOn: ['meterId', 'day'] });
+    await insertRows(trx, 'meterDays', days, { replaceOn: ['meterId', 'day'] });
+    await insertRows(trx, 'meterMonths', months, { replaceOn: ['orgId', 'period', 'meterId'] });
+    await insertRows(trx, 'meterStates', states, { replaceOn: ['meterId'] });
+    await recordEvents(trx, events);
+  }
+}

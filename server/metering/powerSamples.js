@@ -1,0 +1,19 @@
+import { kwOf } from './meterStates.js';
+import { Page, pageDayOf } from './page.js';
+
+/** The powers that a meter sent between two instants, both included, as `{at, kw}` in time order. */
+export async function loadPowerSamples(db, meter, from, to) {
+  const rows = await db
+    .selectFrom('readingPages')
+    .select(['day', 'powers'])
+    .where('meterId', '=', meter.id)
+    .where((page) => page.between('day', pageDayOf(from), pageDayOf(to)))
+    .orderBy('day')
+    .execute();
+  return rows
+    .map((row) => new Page(row))
+    .flatMap(({ start, powers: { times, values } }) =>
+      times.map((time, index) => ({ at: start + time, kw: kwOf(meter, values[index]) })),
+    )
+    .filter(({ at }) => at >= from && at <= to);
+}

@@ -1,0 +1,80 @@
+import { HOUR, SLOT } from '../support/calendar.js';
+import { pageDayOf } from './page.js';
+
+// An older reading is history being caught up, and says nothing of whether the meter is live.
+const LIVE_WITHIN = HOUR;
+
+export const timeOf = (reading) => reading.at ?? reading.start;
+const earliest = (known, instant) => (known === null || instant < known ? instant : known);
+const latest = (known, instant) => (known === null || instant > known ? instant : known);
+
+function widen(span, from, to) {
+  if (from < span.from) span.from = from;
+  if (to > span.to) span.to = to;
+}
+
+/**
+ * Puts one meter's readings, in time order, into its loaded pages and state. Gives how many were
+ * new or corrections, and the spans in which intervals and register reads changed.
+ */
+export function receive({ pages, state }, readings, { now, live }) {
+  const intervals = { from: Infinity, to: -Infinity };
+  const registers = { from: Infinity, to: -Infinity };
+  let accepted = 0;
+  let newest = -Infinity;
+  let page = null;
+  for (const reading of readings) {
+    const at = timeOf(reading);
+    if (page?.day !== pageDayOf(at)) page = pages.open(pageDayOf(at));
+    const { duration, register, power } = reading;
+    let changed = false;
+    if (duration != null && page.intervals.put(at - page.start, reading.value, duration)) {
+      changed = true;
+      widen(intervals, at, at + duration);
+      state.longestInterval = latest(state.longestInterval, duration);
+    }
+    if (register != null && page.registers.put(at - page.start, register)) {
+      changed = true;
+      widen(registers, at, at);
+    }
+    if (power != null && page.powers.put(at - page.start, power)) {
+      changed = true;
+      if (at >= (state.powerAt ?? at)) [state.power, state.powerAt] = [power, at];
+    }
+    if (!changed) continue;
+    accepted += 1;
+    page.changed = true;
+    newest = Math.max(newest, at + (duration ?? 0));
+  }
+  if (accepted === 0) return { accepted };
+
+  for (const changedPage of pages.changedPages()) {
+    changedPage.thin();
+    state.firstDay = earliest(state.firstDay, changedPage.day);
+    state.lastDay = latest(state.lastDay, changedPage.day);
+  }
+  const seenAt = Math.min(newest, now);
+  state.lastSeenAt = latest(state.lastSeenAt, seenAt);
+  if (live) state.arrivedAt = now;
+  if (live && now - seenAt < LIVE_WITHIN) state.liveSeenAt = latest(state.liveSeenAt, seenAt);
+
+  if (intervals.from < intervals.to) {
+    // Rounding carries forward, so the later intervals of a page may move by a millionth.
+    for (const { start, intervals: series } of pages.changedPages()) {
+      series.times.forEach((time, index) => {
+        widen(intervals, intervals.from, start + time + series.durations[index]);
+      });
+    }
+  }
+  if (registers.from <= registers.to) {
+    // Thinning may have dropped other reads in the same slots.
+    registers.from -= registers.from % SLOT;
+    state.firstRegisterDay = earliest(state.firstRegisterDay, pageDayOf(registers.from));
+    state.lastRegisterDay = latest(state.lastRegisterDay, pageDayOf(registers.to));
+  }
+  return {
+    accepted,
+    intervals: intervals.from < intervals.to ? intervals : null,
+    registers: registers.from <= registers.to ? registers : null,
+  };
+}

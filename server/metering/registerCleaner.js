@@ -1,0 +1,121 @@
+import { DAY, HOUR, MINUTE } from '../support/calendar.js';
+import { toMicro } from './amounts.js';
+
+const CLIMBS_TO_CONFIRM = 2;
+const NEVER_A_GAP = 20 * MINUTE;
+const GAP_IN_USUAL_STEPS = 1.5;
+
+const FRESH = JSON.stringify({
+  at: null, // The last good read, and its value.
+  value: null,
+  lastStep: HOUR, // The lengths of the last two steps, which show how often the meter is read.
+  stepBefore: HOUR,
+  fellAt: null,
+  restart: null, // Reads near zero that may turn out to follow a reset or a wrap.
+});
+
+/**
+ * Turns register reads, given in time order, into steps of use: `{from, to, amount, opening,
+ * closing, estimated, reset}`. It can be saved between any two reads and resumed from there.
+ */
+export class RegisterCleaner {
+  #wrapsAt;
+  #swaps;
+  #state;
+  #onStep;
+
+  constructor({ wrapsAt, swaps = [] }, saved, onStep) {
+    this.#wrapsAt = wrapsAt;
+    this.#state = JSON.parse(saved ?? FRESH);
+    this.#swaps = swaps.filter((swap) => swap.at > (this.#state.at ?? -Infinity));
+    this.#onStep = onStep;
+  }
+
+  save() {
+    return JSON.stringify(this.#state);
+  }
+
+  /** The last good read, and since when reads have been below it. */
+  get position() {
+    const { at, value, fellAt } = this.#state;
+    return { at, value, fellAt };
+  }
+
+  read(at, value) {
+    while (this.#swaps.length > 0 && this.#swaps[0].at <= at) this.#swap();
+    // A read at the very moment of a swap could be of either meter, so the swap's figures stand.
+    if (at !== this.#state.at) this.#take(at, value);
+  }
+
+  /** There are no more reads. */
+  finish() {
+    while (this.#swaps.length > 0) this.#swap();
+    this.#assumeWrap();
+  }
+
+  #swap() {
+    const { at, closing, opening } = this.#swaps.shift();
+    this.#take(at, closing);
+    this.#assumeWrap();
+    this.#settle(at, opening);
+  }
+
+  #take(at, value) {
+    const state = this.#state;
+    if (state.at === null) this.#settle(at, value);
+    else if (value >= state.value) this.#step(at, value, toMicro(value) - toMicro(state.value));
+    else this.#fall(at, value);
+  }
+
+  #fall(at, value) {
+    const state = this.#state;
+    state.fellAt ??= at;
+    const { restart } = state;
+    const latest = restart?.reads.at(-1).value;
+    if (restart && value >= latest) {
+      // Of a run of equal reads only the ends matter.
+      if (value === latest && restart.reads.at(-2)?.value === latest) restart.reads.pop();
+      restart.reads.push({ at, value });
+      if (value > latest) restart.climbs += 1;
+      if (restart.climbs === CLIMBS_TO_CONFIRM) this.#acceptRestart();
+      return;
+    }
+    const range = this.#wrapsAt;
+    const wrapped = Boolean(range) && state.value >= range * 0.9 && value < range / 10;
+    const isNearZero = wrapped || value < state.value / 10;
+    state.restart = isNearZero ? { wrapped, climbs: 0, reads: [{ at, value }] } : null;
+  }
+
+  /** A wrap counts at once, where a reset must be confirmed. A return to the old high undoes it. */
+  #assumeWrap() {
+    if (this.#state.restart?.wrapped) this.#acceptRestart();
+  }
+
+  #acceptRestart() {
+    const state = this.#state;
+    const { wrapped, reads } = state.restart;
+    const [first, ...later] = reads;
+    const toTheTop = wrapped ? Math.max(0, toMicro(this.#wrapsAt) - toMicro(state.value)) : 0;
+    this.#step(first.at, first.value, toTheTop + toMicro(first.value), !wrapped);
+    for (const { at, value } of later) this.#take(at, value);
+  }
+
+  #step(to, closing, amount, reset = false) {
+    const state = this.#state;
+    const length = to - state.at;
+    const usual = Math.min(state.lastStep, state.stepBefore, DAY);
+    const estimated = length > NEVER_A_GAP && length > usual * GAP_IN_USUAL_STEPS;
+    this.#onStep?.({ from: state.at, to, amount, opening: state.value, closing, estimated, reset });
+    state.stepBefore = state.lastStep;
+    state.lastStep = length;
+    this.#settle(to, closing);
+  }
+
+  #settle(at, value) {
+    const state = this.#state;
+    state.at = at;
+    state.value = value;
+    state.fellAt = null;
+    state.restart = null;
+  }
+}

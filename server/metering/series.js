@@ -1,0 +1,93 @@
+import { SLOT } from '../support/calendar.js';
+
+/**
+ * One day's received values of one kind, in time order. Times are milliseconds into the UTC day.
+ * Stored, little-endian, as every value (float64), then every time (uint32), then for intervals
+ * every duration (uint32).
+ */
+export class Series {
+  values = [];
+  times = [];
+
+  constructor(bytes, { hasDurations = false } = {}) {
+    this.durations = hasDurations ? [] : null;
+    if (!bytes) return;
+    const count = bytes.length / this.#recordSize;
+    const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+    for (let index = 0; index < count; index += 1) {
+      this.values.push(view.getFloat64(index * 8, true));
+      this.times.push(view.getUint32(count * 8 + index * 4, true));
+      this.durations?.push(view.getUint32(count * 12 + index * 4, true));
+    }
+  }
+
+  get #recordSize() {
+    return this.durations ? 16 : 12;
+  }
+
+  get length() {
+    return this.times.length;
+  }
+
+  toBytes() {
+    const { length: count, values, times, durations } = this;
+    if (count === 0) return null;
+    const bytes = Buffer.allocUnsafe(count * this.#recordSize);
+    const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+    for (let index = 0; index < count; index += 1) {
+      view.setFloat64(index * 8, values[index], true);
+      view.setUint32(count * 8 + index * 4, times[index], true);
+      if (durations) view.setUint32(count * 12 + index * 4, durations[index], true);
+    }
+    return bytes;
+  }
+
+  #compare(index, time, duration) {
+    return this.times[index] - time || (this.durations ? this.durations[index] - duration : 0);
+  }
+
+  /** Adds or corrects a value. False where it was there already. */
+  put(time, value, duration) {
+    let low = 0;
+    let high = this.length;
+    if (high === 0 || this.#compare(high - 1, time, duration) < 0) {
+      this.times.push(time);
+      this.values.push(value);
+      this.durations?.push(duration);
+      return true;
+    }
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (this.#compare(middle, time, duration) < 0) low = middle + 1;
+      else high = middle;
+    }
+    if (this.#compare(low, time, duration) === 0) {
+      if (this.values[low] === value) return false;
+      this.values[low] = value;
+      return true;
+    }
+    this.times.splice(low, 0, time);
+    this.values.splice(low, 0, value);
+    this.durations?.splice(low, 0, duration);
+    return true;
+  }
+
+  /** Where a slot has more than `most` values, keeps those at the indexes that `choose` gives. */
+  thin({ most, choose }) {
+    const { times, values } = this;
+    let kept = 0;
+    const keep = (index) => {
+      times[kept] = times[index];
+      values[kept] = values[index];
+      kept += 1;
+    };
+    for (let start = 0, end = 0; start < times.length; start = end) {
+      const slotEnd = times[start] - (times[start] % SLOT) + SLOT;
+      while (end < times.length && times[end] < slotEnd) end += 1;
+      if (end - start > most) choose(start, end, values).forEach(keep);
+      else for (let index = start; index < end; index += 1) keep(index);
+    }
+    times.length = kept;
+    values.length = kept;
+  }
+}

@@ -1,0 +1,95 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { inTransaction } from '../db/transactions.js';
+import { DAY, HOUR } from '../support/calendar.js';
+import { groupBy } from '../support/collections.js';
+import { lockSites, MeteringWrites, wholeDays } from './meteringWrites.js';
+import { blankState, loadStates } from './meterStates.js';
+import { PageStore } from './pageStore.js';
+import { receive, timeOf } from './receive.js';
+import { extentOf, Timeline } from './timeline.js';
+
+// Bounds the memory held, and the time for which other requests wait.
+const METER_DAYS_PER_ROUND = 50;
+// The dashboard keeps last week's days until a write reaches this far back.
+const PAST_AFTER = 5 * DAY;
+
+function inTimeOrder(readings) {
+  for (let index = 1; index < readings.length; index += 1) {
+    if (timeOf(readings[index]) < timeOf(readings[index - 1])) {
+      return readings.sort((a, b) => timeOf(a) - timeOf(b));
+    }
+  }
+  return readings;
+}
+
+function* roundsOf(arrivals) {
+  let round = [];
+  let days = 0;
+  for (const arrival of arrivals) {
+    round.push(arrival);
+    days += 1 + (arrival.to - arrival.from) / DAY;
+    if (days < METER_DAYS_PER_ROUND) continue;
+    yield round;
+    [round, days] = [[], 0];
+  }
+  if (round.length > 0) yield round;
+}
+
+async function storeRound(trx, writes, arrivals, context) {
+  const states = await loadStates(trx, { meterIds: arrivals.map(({ meter }) => meter.id) });
+  const timelines = arrivals.map(
+    ({ meter }) => new Timeline(trx, meter, states.get(meter.id) ?? blankState(meter)),
+  );
+  await PageStore.preload(
+    trx,
+    arrivals.map(({ meter, from, to }, index) =>
+      timelines[index].pagesFor(wholeDays(meter.site, { from: from - HOUR, to: to + 1 })),
+    ),
+  );
+  let accepted = 0;
+  for (const [index, timeline] of timelines.entries()) {
+    const change = receive(timeline, arrivals[index].readings, context);
+    if (change.accepted === 0) continue;
+    accepted += change.accepted;
+    const stepped = change.registers && (await timeline.reclean(change.registers));
+    const spans = [change.intervals, stepped].filter(Boolean);
+    await writes.add(timeline, spans.length > 0 ? extentOf(spans) : null);
+  }
+  await writes.flush();
+  return accepted;
+}
+
+/** A swap may have been recorded while these readings waited for the lock. */
+async function refreshMeters(platform, trx, arrivals) {
+  for (const [orgId, group] of groupBy(arrivals, ({ meter }) => meter.orgId)) {
+    const { meters } = await platform.estates.get(orgId, trx);
+    for (const arrival of group) arrival.meter = meters.get(arrival.meter.id);
+  }
+}
+
+/**
+ * Stores readings that passed `problemWith`, and the use that follows from them, all or nothing.
+ * A reading is `{meter, at, register, power}` or `{meter, start, duration, value}`. `live` means
+ * that a gateway or the meter itself sent them. `alongside` writes more in the same transaction.
+ */
+export async function storeReadings(platform, readings, { live, trx: callers, alongside } = {}) {
+  if (readings.length === 0) return { accepted: 0, duplicates: 0 };
+  const arrivals = [...groupBy(readings, ({ meter }) => meter.id).values()].map((own) => {
+    inTimeOrder(own);
+    return { meter: own[0].meter, readings: own, from: timeOf(own[0]), to: timeOf(own.at(-1)) };
+  });
+  return inTransaction(callers ?? platform.db, async (trx) => {
+    const meters = arrivals.map(({ meter }) => meter);
+    const revisions = await lockSites(trx, meters);
+    if (!callers) await refreshMeters(platform, trx, arrivals);
+    const context = { now: platform.now(), live };
+    const writes = new MeteringWrites(trx, revisions, context.now - PAST_AFTER);
+    let accepted = 0;
+    for (const round of roundsOf(arrivals)) {
+      accepted += await storeRound(trx, writes, round, context);
+      await letOthersRun();
+    }
+    if (accepted > 0) await alongside?.(trx);
+    return { accepted, duplicates: readings.length - accepted };
+  });
+}

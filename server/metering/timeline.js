@@ -1,0 +1,148 @@
+import { MICRO } from './amounts.js';
+import { pageDayOf } from './page.js';
+import { PageStore } from './pageStore.js';
+import { RegisterCleaner } from './registerCleaner.js';
+
+const hasRegisters = (page) => page.hasRegisters;
+const hasCleanerState = (page) => page.cleanerState !== null;
+
+export function extentOf(spans) {
+  const extent = { from: Infinity, to: -Infinity };
+  for (const { from, to } of spans) {
+    if (from < extent.from) extent.from = from;
+    if (to > extent.to) extent.to = to;
+  }
+  return extent;
+}
+
+export const reachesBeyond = (span, window) => span.from < window.from || span.to > window.to;
+
+/**
+ * Everything that one meter has sent, read as measures: amounts of use between two instants, from
+ * intervals or from steps of its register.
+ */
+export class Timeline {
+  constructor(db, meter, state) {
+    this.meter = meter;
+    this.state = state;
+    this.pages = new PageStore(db, state);
+  }
+
+  /** The pages that reading `window` will usually need, for `PageStore.preload`. */
+  pagesFor({ from, to }) {
+    const first = pageDayOf(from - Math.max(this.state.longestInterval ?? 0, 1));
+    return { store: this.pages, first, last: pageDayOf(to) };
+  }
+
+  #registerPageFrom(day) {
+    const { firstRegisterDay, lastRegisterDay: to } = this.state;
+    const from = Math.max(day, firstRegisterDay);
+    return this.pages.find({ from, to, direction: 1 }, hasRegisters);
+  }
+
+  /** The latest page, up to `day`, from which cleaning can resume; else the first of all. */
+  async #resumePoint(day) {
+    const { firstRegisterDay: to, lastRegisterDay } = this.state;
+    const from = Math.min(day, lastRegisterDay);
+    const page = await this.pages.find({ from, to, direction: -1 }, hasCleanerState);
+    return page ?? this.#registerPageFrom(to);
+  }
+
+  /**
+   * Cleans again after register reads between `from` and `to` changed, until the cleaner meets a
+   * state that it was in before. Gives the span in which use may have changed, or null.
+   */
+  async reclean({ from, to }) {
+    const { meter, state } = this;
+    let page = await this.#resumePoint(pageDayOf(from));
+    const cleaner = new RegisterCleaner(meter, page.cleanerState);
+    let lastGoodBefore;
+    let lastReadAt;
+    for (; page; page = await this.#registerPageFrom(page.day + 1)) {
+      const saved = cleaner.save();
+      if (page.start > to && page.cleanerState === saved) break;
+      page.changed ||= page.cleanerState !== saved;
+      page.cleanerState = saved;
+      const { times, values } = page.registers;
+      for (let index = 0; index < times.length; index += 1) {
+        lastReadAt = page.start + times[index];
+        if (lastGoodBefore === undefined && lastReadAt >= from)
+          lastGoodBefore = cleaner.position.at;
+        cleaner.read(lastReadAt, values[index]);
+      }
+    }
+    const start = lastGoodBefore ?? Math.min(from, meter.swaps[0]?.at ?? Infinity);
+    if (page) return { from: start, to: lastReadAt };
+
+    cleaner.finish();
+    const { at, value, fellAt } = cleaner.position;
+    const end = Math.max(at, state.registerAt ?? at);
+    Object.assign(state, { register: value, registerAt: at, fellAt });
+    return end > start ? { from: start, to: end } : null;
+  }
+
+  async #registerSteps({ from, to }) {
+    const steps = [];
+    if (this.state.firstRegisterDay === null) return steps;
+    let page = await this.#resumePoint(pageDayOf(from));
+    const cleaner = new RegisterCleaner(this.meter, page.cleanerState, (step) => {
+      if (step.to > from && step.from < to) steps.push(step);
+    });
+    for (; page; page = await this.#registerPageFrom(page.day + 1)) {
+      const { times, values } = page.registers;
+      for (let index = 0; index < times.length; index += 1) {
+        cleaner.read(page.start + times[index], values[index]);
+      }
+      if (cleaner.position.at >= to) return steps;
+    }
+    cleaner.finish();
+    return steps;
+  }
+
+  async #intervals({ from, to }) {
+    const intervals = [];
+    if (this.state.longestInterval === null) return intervals;
+    const [first, last] = [pageDayOf(from - this.state.longestInterval + 1), pageDayOf(to - 1)];
+    await this.pages.load(first, last);
+    for (let day = first; day <= last; day += 1) {
+      const page = this.pages.get(day);
+      if (!page) continue;
+      const { times, values, durations } = page.intervals;
+      // Values finer than a millionth carry their rounding forward, so that a day loses nothing.
+      let carried = 0;
+      for (let index = 0; index < times.length; index += 1) {
+        const exact = values[index] * MICRO + carried;
+        const amount = Math.round(exact) + 0;
+        carried = exact - amount;
+        const start = page.start + times[index];
+        const end = start + durations[index];
+        if (end <= from || start >= to) continue;
+        intervals.push({
+          from: start,
+          to: end,
+          amount,
+          opening: null,
+          closing: null,
+          estimated: false,
+          reset: false,
+        });
+      }
+    }
+    return intervals;
+  }
+
+  async #overlapping(window) {
+    const steps = await this.#registerSteps(window);
+    const intervals = await this.#intervals(window);
+    if (steps.length === 0) return intervals;
+    return intervals.length === 0 ? steps : steps.concat(intervals).sort((a, b) => a.from - b.from);
+  }
+
+  /** The measures in a window, by start, with any outside it that overlap one of those. */
+  async measures(window) {
+    const measures = await this.#overlapping(window);
+    if (this.state.longestInterval === null) return measures;
+    const extent = extentOf(measures);
+    return reachesBeyond(extent, window) ? this.#overlapping(extent) : measures;
+  }
+}
