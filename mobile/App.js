@@ -1,0 +1,17 @@
+import { StatusBar } from 'expo-status-bar';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Root } from './src/app/Root';
+import { ThemeProvider, useBundledFonts } from './src/shared/theme';
+
+export function App() {
+  // The splash stays up until something is drawn.
+  if (!useBundledFonts()) return null;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ThemeProvider>
+        <StatusBar style="auto" />
+        <Root />
+      </ThemeProvider>
+    </SafeAreaProvider>
+  );
+}

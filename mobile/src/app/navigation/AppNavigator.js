@@ -1,0 +1,66 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useUser } from '../../shared/auth';
+import {
+  navigationRef,
+  openWaitingScreen,
+  TABS_ROUTE,
+} from '../../shared/navigation/navigationRef';
+import { useResumedNavigation } from '../useResumedNavigation';
+import { alarmScreens } from './alarmScreens';
+import { billingScreens } from './billingScreens';
+import { dashboardScreens } from './dashboardScreens';
+import { estateScreens } from './estateScreens';
+import { useNavigationTheme } from './navigationTheme';
+import { RoleTabs } from './RoleTabs';
+import { unlockScreens } from './unlockScreens';
+
+const Stack = createNativeStackNavigator();
+
+const SCREENS = [
+  ...dashboardScreens,
+  ...estateScreens,
+  ...billingScreens,
+  ...alarmScreens,
+  ...unlockScreens,
+];
+
+const STACK_OPTIONS = {
+  headerTitleAlign: 'center',
+  headerTitleStyle: { fontSize: 17 },
+  headerShadowVisible: false,
+  headerBackButtonDisplayMode: 'minimal',
+  // Its jump back by several screens would pass by a form's question about unsaved changes.
+  headerBackButtonMenuEnabled: false,
+};
+
+const DOCUMENT_TITLE = {
+  formatter: (options, route) => `${options?.title ?? route?.name} – Energy Companion`,
+};
+
+export function AppNavigator({ children }) {
+  const { role } = useUser();
+  const screens = SCREENS.filter(({ roles = ['operator'] }) => roles.includes(role));
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={useNavigationTheme()}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={openWaitingScreen}
+      {...useResumedNavigation()}
+    >
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name={TABS_ROUTE} component={RoleTabs} options={{ headerShown: false }} />
+        {screens.map(({ name, title, component, options }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ title, ...options }}
+          />
+        ))}
+      </Stack.Navigator>
+      {children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,57 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
+import { sealedStorage } from '../auth';
+import { packCache } from './packCache';
+
+const MAX_AGE_MS = 90 * 24 * 3_600_000;
+
+const dehydrateOptions = {
+  // By default one failed refresh would drop the very data that offline use needs.
+  shouldDehydrateQuery: (query) => query.state.data !== undefined && query.meta?.persist !== false,
+  shouldDehydrateMutation: () => false,
+};
+
+const changesData = (event) => event.type === 'removed' || event.action?.type === 'success';
+
+/**
+ * Fills the client from sealed storage, then stores each change until `stop()`. A cache written
+ * under another `owner` is thrown away.
+ */
+export function keepCache(queryClient, owner) {
+  let stopped = false;
+  let unsubscribe;
+  const persister = createAsyncStoragePersister({
+    key: 'queries',
+    serialize: packCache,
+    // Reads and throttled writes can finish after this account has gone.
+    storage: {
+      getItem: async (key) => {
+        const stored = await sealedStorage.getItem(key);
+        return stopped ? null : stored;
+      },
+      setItem: (key, value) => (stopped ? undefined : sealedStorage.setItem(key, value)),
+      removeItem: (key) => sealedStorage.removeItem(key),
+    },
+  });
+  const options = { queryClient, persister, buster: owner, maxAge: MAX_AGE_MS, dehydrateOptions };
+
+  const restored = persistQueryClientRestore(options)
+    // An unreadable cache has been removed by now, and the app starts without one.
+    .catch(() => {})
+    .then(() => {
+      if (stopped) return;
+      unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+        if (changesData(event)) persistQueryClientSave(options);
+      });
+    });
+
+  function stop() {
+    stopped = true;
+    unsubscribe?.();
+  }
+
+  return { restored, stop };
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Platform } from 'react-native';
+import { IconButton, SegmentedControl, SwitchRow } from '../ui';
+import { Labelled, TextBox } from './Labelled';
+import { Select } from './Select';
+
+function useField(form, name) {
+  const { field, fieldState } = useController({ control: form.control, name });
+  return { ...field, error: fieldState.error?.message };
+}
+
+export function TextField({ form, name, ...input }) {
+  const { ref, value, onChange, onBlur, error } = useField(form, name);
+  return (
+    <TextBox
+      ref={ref}
+      value={String(value ?? '')}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error}
+      {...input}
+    />
+  );
+}
+
+export function PasswordField(props) {
+  const [shown, setShown] = useState(false);
+  const reveal = (
+    <IconButton
+      icon={shown ? 'eye-off-outline' : 'eye-outline'}
+      label={shown ? 'Hide what is typed' : 'Show what is typed'}
+      onPress={() => setShown(!shown)}
+    />
+  );
+  return (
+    <TextField
+      secureTextEntry={!shown}
+      autoCapitalize="none"
+      autoCorrect={false}
+      after={reveal}
+      {...props}
+    />
+  );
+}
+
+// Only Android's number pad has a minus sign.
+const SIGNED_KEYS = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
+
+/** Holds text. The schema's `typedNumber` turns it into a number. */
+export function NumberField({ signed, integer, ...props }) {
+  const unsignedKeys = integer ? 'number-pad' : 'decimal-pad';
+  return <TextField keyboardType={signed ? SIGNED_KEYS : unsignedKeys} maxLength={24} {...props} />;
+}
+
+export function SelectField({ form, name, ...props }) {
+  const { value, onChange, error } = useField(form, name);
+  return <Select value={value} onChange={onChange} error={error} {...props} />;
+}
+
+export function SwitchField({ form, name, ...props }) {
+  const { value, onChange } = useField(form, name);
+  return <SwitchRow value={Boolean(value)} onChange={onChange} {...props} />;
+}
+
+export function SegmentedField({ form, name, label, hint, ...props }) {
+  const { value, onChange, error } = useField(form, name);
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <SegmentedControl label={label} value={value} onChange={onChange} {...props} />
+    </Labelled>
+  );
+}

@@ -1,0 +1,49 @@
+import { ScrollView, View } from 'react-native';
+import { radius, space, themedStyles, TOUCH_TARGET, useTheme } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A filter with one choice, which scrolls sideways to the edges of the page. */
+export function ChipGroup({ label, options, value, onChange }) {
+  const styles = useStyles();
+  const { colors, tones } = useTheme();
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+      <View role="radiogroup" aria-label={label} style={styles.chips}>
+        {options.map((option) => {
+          const chosen = option.value === value;
+          return (
+            <Touchable
+              key={String(option.value)}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(option.value)}
+              style={styles.target}
+            >
+              <View style={[styles.chip, chosen && styles.chosen]}>
+                <Text variant="label" color={chosen ? colors.onSolid : tones.neutral.text}>
+                  {option.label}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+  strip: { flexGrow: 0, marginHorizontal: -space.screen },
+  chips: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.screen },
+  target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  chip: {
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  chosen: { borderColor: tones.brand.solid, backgroundColor: tones.brand.solid },
+}));

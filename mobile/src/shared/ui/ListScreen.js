@@ -1,0 +1,55 @@
+import { FlatList } from 'react-native';
+import { Stack } from './Layout';
+import { hasDataToShow, NoData, RefreshFailure } from './QueryView';
+import { pageContent, ScreenFrame } from './ScreenFrame';
+import { scrolling } from './scrolling';
+import { EmptyState, LoadingState } from './States';
+import { useRefresh } from './useRefresh';
+
+const idOf = (item) => item.id;
+
+/** A virtualised page of a query's items, which loads the next page as its end comes near. */
+export function ListScreen({
+  items,
+  renderItem,
+  keyOf = idOf,
+  header,
+  empty,
+  loading,
+  alsoRefresh,
+  ...frame
+}) {
+  const { query } = frame;
+  const { refreshControl, refreshAction } = useRefresh(query, alsoRefresh);
+  const ready = hasDataToShow(query);
+  const top = (header || query.error) && (
+    <Stack>
+      <RefreshFailure query={query} />
+      {header}
+    </Stack>
+  );
+  const loadMore = () => {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+      query.fetchNextPage();
+    }
+  };
+  return (
+    <ScreenFrame {...frame} refreshAction={refreshAction}>
+      <FlatList
+        {...scrolling}
+        data={ready ? (items ?? query.data.items ?? query.data) : []}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        keyExtractor={keyOf}
+        ListHeaderComponent={top || null}
+        ListEmptyComponent={
+          ready ? empty && <EmptyState {...empty} /> : <NoData query={query} loading={loading} />
+        }
+        ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : null}
+        onEndReached={loadMore}
+        windowSize={7}
+        refreshControl={refreshControl}
+        contentContainerStyle={pageContent}
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,101 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, useContext, useLayoutEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PAGE_WIDTH, space, themedStyles } from '../theme';
+import { IconButton } from './Button';
+import { KeyboardSafe } from './KeyboardSafe';
+import { Row, Stack } from './Layout';
+import { OfflineBanner } from './OfflineBanner';
+import { Text } from './Text';
+
+/** Inside a sheet, the navigator's header and tab bar belong to the screen underneath. */
+export const InSheet = createContext(false);
+
+const column = { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' };
+
+/** The content container of whatever scrolls in a frame. */
+export const pageContent = StyleSheet.create({
+  page: { ...column, flexGrow: 1, gap: space.md, padding: space.screen, paddingTop: space.md },
+}).page;
+
+function Actions({ actions }) {
+  return (
+    <Row gap={0}>
+      {actions.map((action) => (
+        <IconButton key={action.label} {...action} />
+      ))}
+    </Row>
+  );
+}
+
+export function TitleBar({ title, variant = 'title', actions }) {
+  const styles = useStyles();
+  return (
+    <Row style={styles.titleBar}>
+      <Text variant={variant} role="heading" numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+      <Actions actions={actions} />
+    </Row>
+  );
+}
+
+function StackHeader({ navigation, title, actions }) {
+  useLayoutEffect(() => {
+    const headerRight = actions.length > 0 ? () => <Actions actions={actions} /> : undefined;
+    navigation.setOptions({ headerRight, ...(title && { title }) });
+  });
+  return null;
+}
+
+/** The name of the tab that a screen fills, which it draws as its own large title. */
+export const TabName = createContext(null);
+
+/** What every page has around its scrolling part: header, offline banner, safe areas and footer. */
+export function ScreenFrame({ title, actions = [], refreshAction, footer, query, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+  const inSheet = useContext(InSheet);
+  const tabName = useContext(TabName);
+  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined && !inSheet;
+  const inStack = Boolean(navigation) && !tabName && !inSheet;
+  const header = { title: title ?? tabName, actions: [...actions, refreshAction].filter(Boolean) };
+  const clearance = {
+    paddingTop: inStack || inSheet ? 0 : insets.top,
+    paddingBottom: aboveTabBar ? 0 : insets.bottom,
+  };
+  return (
+    <View style={[styles.frame, clearance]}>
+      {inStack && <StackHeader navigation={navigation} {...header} />}
+      {aboveTabBar && <TitleBar {...header} />}
+      {navigation && <OfflineBanner query={query} />}
+      <KeyboardSafe>
+        {children}
+        {footer ? (
+          <View style={styles.footer}>
+            <Stack gap="sm" style={styles.footerContent}>
+              {footer}
+            </Stack>
+          </View>
+        ) : null}
+      </KeyboardSafe>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  frame: { flex: 1, backgroundColor: colors.page },
+  titleBar: {
+    ...column,
+    minHeight: 56,
+    paddingTop: space.sm,
+    paddingLeft: space.screen,
+    paddingRight: 10,
+  },
+  title: { flex: 1 },
+  footer: { borderTopWidth: 1, borderTopColor: colors.border },
+  footerContent: { ...column, paddingHorizontal: space.screen, paddingVertical: space.md },
+}));

@@ -1,0 +1,4 @@
+export const scrolling = {
+  keyboardShouldPersistTaps: 'handled',
+  keyboardDismissMode: 'interactive',
+};

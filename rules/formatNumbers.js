@@ -1,0 +1,46 @@
+// Only plain `format` with digit options: Hermes on iOS lacks formatToParts, compact notation and
+// signDisplay, and its unit style converts litres to gallons.
+const UNKNOWN = '–';
+const formatters = new Map();
+
+function format(value, minimumFractionDigits, maximumFractionDigits, currency) {
+  if (value == null) return UNKNOWN;
+  const key = `${minimumFractionDigits} ${maximumFractionDigits} ${currency}`;
+  if (!formatters.has(key)) {
+    const style = currency && { style: 'currency', currency };
+    const options = { minimumFractionDigits, maximumFractionDigits, ...style };
+    formatters.set(key, new Intl.NumberFormat('en', options));
+  }
+  const digits = formatters.get(key).format(Math.abs(value));
+  return value < 0 && /[1-9]/.test(digits) ? `-${digits}` : digits;
+}
+
+export const formatNumber = (value, maxDecimals = 1) => format(value, 0, maxDecimals);
+
+export const formatMoney = (amount, currency) => format(amount, 2, 2, currency);
+
+/** A unit price keeps its decimals, so that a reader can check quantity × price. */
+export const formatPrice = (price, currency) => format(price, 2, 8, currency);
+
+export const formatUnit = (unit) => unit.replace('m3', 'm³');
+
+function decimalsFor(value) {
+  const size = Math.abs(value);
+  if (size < 1) return 3;
+  return size < 10 ? 2 : 1;
+}
+
+export function formatQuantity(value, unit, maxDecimals = decimalsFor(value)) {
+  if (value == null) return UNKNOWN;
+  return `${formatNumber(value, maxDecimals)} ${formatUnit(unit ?? '')}`.trim();
+}
+
+/** "+12%", or null where there is nothing to compare with. */
+export function formatChange(now, before) {
+  if (now == null || !before) return null;
+  const percent = Math.round(((now - before) / Math.abs(before)) * 100);
+  return `${percent > 0 ? '+' : ''}${formatNumber(percent, 0)}%`;
+}
+
+export const countOf = (count, one, many = `${one}s`) =>
+  `${formatNumber(count, 0)} ${count === 1 ? one : many}`;
