@@ -1,3 +1,4 @@
+import { startAccountJobs } from './accounts/jobs.js';
 import { startAlarmJobs } from './alarms/jobs.js';
 import { startBillingJobs } from './billing/jobs.js';
 import { buildServer } from './http/buildServer.js';
@@ -5,7 +6,7 @@ import { startMqttJobs } from './mqtt/jobs.js';
 import { startNoticeJobs } from './notices/jobs.js';
 
 // Each starts its background work and gives a function that stops it.
-const JOBS = [startAlarmJobs, startBillingJobs, startMqttJobs, startNoticeJobs];
+const JOBS = [startAccountJobs, startAlarmJobs, startBillingJobs, startMqttJobs, startNoticeJobs];
 
 /** Listens and starts the background work. */
 export async function serve(platform, { host, port, prepare, jobs = JOBS }) {

@@ -79,6 +79,9 @@ export async function setRole(db, user, { role, tenantId = null }) {
   return changeAccess(db, user, { role, tenantId });
 }
 
+/** For a lost phone or a forgotten password. The person comes back by invitation or password link. */
+export const clearPassword = (db, user) => changeAccess(db, user, { passwordHash: null });
+
 /** The record that the app keeps of whoever is signed in. Null once the account is disabled. */
 export async function describeUser(db, userId) {
   const row = await db

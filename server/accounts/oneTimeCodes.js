@@ -4,6 +4,7 @@ import { hashSecret, newSecret } from '../support/ids.js';
 export const INVITATION = { purpose: 'invitation', lifetime: 7 * DAY };
 export const PASSWORD_LINK = { purpose: 'password', lifetime: HOUR };
 export const AUTHORIZATION = { purpose: 'authorization', lifetime: 2 * MINUTE };
+export const ORGANISATION_CHOICE = { purpose: 'choice', lifetime: 5 * MINUTE };
 
 export async function issueCode(platform, kind, { userId, details = null }, db = platform.db) {
   const code = newSecret();

@@ -1,4 +1,5 @@
 import { ensureAccount, findAccount, setDisabled } from '../accounts/accounts.js';
+import { withRef } from '../accounts/commands/refs.js';
 import { createGatewayKey } from '../accounts/gatewayKeys.js';
 import { createInvitation } from '../accounts/invitations.js';
 import { setPassword } from '../accounts/passwords.js';
@@ -7,12 +8,6 @@ import { chosenEstate } from '../cli/command.js';
 import { applySetup } from '../estate/applySetup.js';
 import { storeReadings } from '../metering/storeReadings.js';
 import { MINUTE } from '../support/calendar.js';
-
-function withRef(records, ref) {
-  const found = [...records.values()].find((record) => record.ref === ref);
-  if (!found) throw new Error(`The stand-in has nothing with the ref "${ref}".`);
-  return found;
-}
 
 const idsBy = (records, key) =>
   Object.fromEntries([...records.values()].map((record) => [record[key], record.id]));
@@ -47,7 +42,7 @@ export function platformControls(platform) {
     let tenant = null;
     if (role === 'tenant') {
       tenant = given.tenant
-        ? withRef(estate.tenants, given.tenant)
+        ? withRef(estate.tenants, given.tenant, 'tenant')
         : [...estate.tenants.values()][0];
     }
     return ensureAccount(platform.db, {
@@ -80,7 +75,7 @@ export function platformControls(platform) {
     },
     session: async (who) => startSession(platform, await account(who)),
     key: async (site, { org } = {}) =>
-      createGatewayKey(platform, withRef((await estateOf(org)).sites, site)),
+      createGatewayKey(platform, withRef((await estateOf(org)).sites, site, 'site')),
     async setPassword(who, password) {
       const user = await account(who);
       await setPassword(platform, user, password);
