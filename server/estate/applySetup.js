@@ -1,6 +1,8 @@
 import { withLock } from '../db/transactions.js';
+import { loadStates } from '../metering/meterStates.js';
 import { changeEstate } from './changeEstate.js';
 import { loadEstate } from './loadEstate.js';
+import { recountMeters } from './recountMeters.js';
 import { EstateDraft } from './setup/EstateDraft.js';
 import { mergePlans, readPlans } from './setup/floorPlans.js';
 import { mergeMeters } from './setup/mergeMeters.js';
@@ -14,11 +16,14 @@ async function mergeEstate(trx, orgId, setup, plans) {
   checkEach(setup.sites, ['sites'], (site) => mergeSite(draft, site));
   checkEach(setup.tenants, ['tenants'], (tenant) => mergeTenant(draft, tenant));
   checkEach(setup.tariffs, ['tariffs'], (tariff) => mergeTariff(draft, tariff));
-  mergeMeters(draft, setup.meters, new Set());
+  const withReadings = new Set((await loadStates(trx, { orgId })).keys());
+  mergeMeters(draft, setup.meters, withReadings);
   const savePlans = mergePlans(draft, plans);
 
   const counts = await draft.save(trx);
   await savePlans(trx);
+  const recounted = [...draft.recounted].filter((id) => withReadings.has(id));
+  await recountMeters(trx, orgId, recounted);
   return { ...counts, notes: draft.notes };
 }
 

@@ -72,7 +72,9 @@ export class EstateDraft {
     const record = this[table].get(ref);
     if (record) return record;
     const known = this[table].size <= 10 ? [...this[table].keys()].join(', ') : '';
-    const wayOut = known ? `The ${table} are: ${known}.` : `Add it under "${table}".`;
+    const wayOut = known
+      ? `The ${table} are: ${known}.`
+      : `Add it to the setup file under "${table}".`;
     throw invalid(`There is no ${table.slice(0, -1)} "${ref}". ${wayOut}`);
   }
 

@@ -17,20 +17,36 @@ export const missing = ({ path }) => `"${keyOf(path)}" needs a value.`;
 export const holding = (schema, rule, holds) =>
   schema.test({ name: rule, message: must(rule), skipAbsent: true, test: holds });
 
+function faultInText(value, longest) {
+  if (value.length > longest) return `must be at most ${longest} characters`;
+  if (/[^\P{Cc}\t\r\n]/u.test(value)) return 'must have no control characters';
+  return value.includes('\ufffd') && 'has a letter that cannot be read. Save the file as UTF-8';
+}
+
 export const text = (longest = 200) =>
-  holding(
-    string()
-      .transform((value) => (typeof value === 'string' ? value.trim() || null : value))
-      .typeError(must('be text'))
-      .nonNullable(missing)
-      .max(longest, ({ path }) => `"${keyOf(path)}" must be at most ${longest} characters.`),
-    'have no control characters',
-    (value) => !/[^\P{Cc}\t\r\n]/u.test(value),
+  string()
+    .transform((value) => (typeof value === 'string' ? value.trim().normalize() || null : value))
+    .typeError(must('be text'))
+    .nonNullable(missing)
+    .test({
+      name: 'text',
+      skipAbsent: true,
+      test(value, { path, createError }) {
+        const fault = faultInText(value, longest);
+        return !fault || createError({ message: () => `"${keyOf(path)}" ${fault}.` });
+      },
+    });
+
+// yup alone would read "5 0" as 50 and "0x10" as 16.
+const DECIMAL = /^\s*[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?\s*$/i;
+const decimal = () =>
+  number().transform((value, given) =>
+    typeof given === 'string' && !DECIMAL.test(given) ? NaN : value,
   );
 
 export const amount = (least, most) =>
   holding(
-    number().typeError(must('be a number, such as 0.25')).nonNullable(missing),
+    decimal().typeError(must('be a number, such as 0.25')).nonNullable(missing),
     `be from ${least} to ${most}`,
     (value) => value >= least && value <= most,
   );

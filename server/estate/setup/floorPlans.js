@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
-import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { insertRows } from '../../db/bulk.js';
+import { readInputFile } from '../../support/readInputFile.js';
 import { problemAt } from './problems.js';
 
-const LARGEST_PLAN = 5 * 1024 * 1024;
+const LARGEST_MB = 5;
 
 // Each type by how its first bytes read as Latin-1.
 const SIGNATURES = {
@@ -15,13 +15,12 @@ const SIGNATURES = {
 };
 
 async function readImage(file, refuse) {
-  const found = await stat(file).catch(() => null);
-  if (!found?.isFile()) throw refuse('was not found. Give its path from the setup file’s folder');
-  if (found.size > LARGEST_PLAN) throw refuse('is over 5 MB. Save it smaller');
-  const image = await readFile(file);
+  const image = await readInputFile(file, LARGEST_MB).catch((error) => {
+    throw refuse(error.message);
+  });
   const start = image.toString('latin1', 0, 4096);
   const contentType = Object.keys(SIGNATURES).find((type) => SIGNATURES[type].test(start));
-  if (!contentType) throw refuse('is not a PNG, JPEG, WebP or SVG image');
+  if (!contentType) throw refuse(`${file} is not a PNG, JPEG, WebP or SVG image.`);
   return { image, contentType, hash: createHash('sha256').update(image).digest('base64url') };
 }
 
@@ -29,8 +28,7 @@ export async function readPlans(sites = [], baseDir) {
   const read = [];
   for (const [siteIndex, { ref, plans = [] }] of sites.entries()) {
     for (const [index, plan] of plans.entries()) {
-      const refuse = (why) =>
-        problemAt(['sites', siteIndex, 'plans', index, 'image'], `"${plan.image}" ${why}.`);
+      const refuse = (why) => problemAt(['sites', siteIndex, 'plans', index, 'image'], why);
       const image = await readImage(path.resolve(baseDir, plan.image), refuse);
       read.push({ ...plan, ...image, site: ref });
     }

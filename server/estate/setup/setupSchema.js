@@ -1,5 +1,6 @@
-import { mixed, ValidationError } from 'yup';
+import { ValidationError } from 'yup';
 import { METER_KINDS, METER_UNITS } from '#rules/units';
+import { mqttSourceSchema } from '../../mqtt/source.js';
 import { isTimeZone } from '../../support/calendar.js';
 import {
   amount,
@@ -94,7 +95,7 @@ const meter = record({
   parent: text(100).nullable(),
   direction: choice(['import', 'export']),
   swaps: listOf(swap, 1000),
-  mqtt: mixed().nullable(),
+  mqtt: mqttSourceSchema.nullable(),
   occupancy: listOf(stay, 100_000),
 });
 
@@ -111,6 +112,7 @@ export function checkedSetup(document) {
   try {
     return setupSchema.validateSync(document ?? null, {
       abortEarly: false,
+      stripUnknown: false,
       disableStackTrace: true,
     });
   } catch (error) {

@@ -1,0 +1,54 @@
+import { dateOrderOf, notADate, readTime, timeShapeOf } from '../table/dates.js';
+import { decimalMarkOf, readNumber } from '../table/numbers.js';
+import { isTotalLabel, refuseOverflow } from '../table/readTable.js';
+import { isNoValue, looksLikeValue, withoutUnit } from './values.js';
+
+/** Sorts the rows under the header into those with a time and the rest, which it counts. */
+function timedRows(table, { header, time, value, where }, skipped) {
+  const body = table.rows.filter((row) => row.number > (header?.number ?? 0));
+  skipped.text = table.rows.length - body.length - (header ? 1 : 0);
+  const hasDate = ({ cells }) => timeShapeOf(cells[time[0]] ?? '') !== null;
+  const [first, last] = [body.find(hasDate), body.findLast(hasDate)];
+  const timed = [];
+  for (const row of body) {
+    const parts = time.map((index) => row.cells[index] ?? '');
+    const valueText = row.cells[value] ?? '';
+    const amidReadings = row.number >= first?.number && row.number <= last?.number;
+    const isLabel = amidReadings
+      ? row.cells.some(isTotalLabel) || parts[0] === header?.cells[time[0]] || !valueText
+      : !/^\d/.test(parts[0]) || !looksLikeValue(valueText) || row.cells.some(isTotalLabel);
+    if (isLabel && !hasDate(row)) skipped.text += 1;
+    else if (!where.every(({ index, start }) => row.cells[index]?.toLowerCase().startsWith(start)))
+      skipped.filtered += 1;
+    else if (parts.includes('')) skipped.empty += 1;
+    else timed.push({ row, text: parts.join(' '), valueText });
+  }
+  return timed;
+}
+
+/**
+ * The table's readings in file order, each `{row, text, clock, offset, value}`. An empty cell gives
+ * a null value, since its time still says how long intervals are and which hour is the repeated one.
+ */
+export function readEntries(table, columns, options, skipped) {
+  const timed = timedRows(table, columns, skipped);
+  const order = dateOrderOf(table, timed, options.dateOrder);
+  const numbers = timed.map(({ row, valueText }) => ({
+    row,
+    text: withoutUnit(valueText, options.unit),
+  }));
+  const mark = decimalMarkOf(table, numbers, options.decimal);
+
+  return timed.map(({ row, text, valueText }, index) => {
+    if (columns.header) refuseOverflow(table, columns.header, row);
+    const time = readTime(text, order);
+    if (!time) throw table.refuse(row, notADate(text));
+    const value = isNoValue(valueText) ? null : readNumber(numbers[index].text, mark);
+    if (value === null) skipped.empty += 1;
+    else if (!Number.isFinite(value)) {
+      const like = `12${mark}5`;
+      throw table.refuse(row, `"${valueText}" is not a number of ${options.unit}, like ${like}.`);
+    }
+    return { row, text, clock: time.clock, offset: time.offset, value };
+  });
+}
