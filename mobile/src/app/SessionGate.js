@@ -1,0 +1,60 @@
+import { Fragment, lazy, Suspense, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  ConfirmServerScreen,
+  InvitationFailedScreen,
+  SwitchAccountScreen,
+} from '../screens/signIn/InvitationScreens';
+import { NoAccessScreen } from '../screens/signIn/NoAccessScreen';
+import { RedeemingScreen, SigningOutScreen } from '../screens/signIn/WaitingScreens';
+import { WelcomeScreen } from '../screens/signIn/WelcomeScreen';
+import { UnlockScreen } from '../screens/unlock/UnlockScreen';
+import { runSession, useSession } from '../shared/auth';
+import { useTheme } from '../shared/theme';
+import './cleanUps';
+import { PrivacyCover } from './PrivacyCover';
+
+// It is shown once, and brings the form libraries with it.
+const UnlockSetupScreen = lazy(async () => ({
+  default: (await import('../screens/unlock/UnlockSetupScreen')).UnlockSetupScreen,
+}));
+
+const SCREENS = {
+  starting: Fragment,
+  signedOut: WelcomeScreen,
+  signingIn: WelcomeScreen,
+  askingToSwitch: SwitchAccountScreen,
+  askingAboutServer: ConfirmServerScreen,
+  redeeming: RedeemingScreen,
+  invitationFailed: InvitationFailedScreen,
+  noAccess: NoAccessScreen,
+  choosingLock: UnlockSetupScreen,
+  locked: UnlockScreen,
+  unlocking: UnlockScreen,
+  wiping: SigningOutScreen,
+};
+
+/** Its children exist only while an account with a role is unlocked. */
+export function SessionGate({ children }) {
+  const { colors } = useTheme();
+  const phase = useSession((session) => session.phase);
+  // A change of role starts the app afresh.
+  const access = useSession(({ user }) => user && `${user.role} ${user.tenantId}`);
+  useEffect(runSession, []);
+
+  const Step = SCREENS[phase];
+  return (
+    <View style={[styles.page, { backgroundColor: colors.page }]}>
+      {phase === 'open' ? (
+        <Fragment key={access}>{children}</Fragment>
+      ) : (
+        <Suspense>
+          <Step />
+        </Suspense>
+      )}
+      {phase === 'open' && <PrivacyCover />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1 } });

@@ -1,0 +1,23 @@
+import { EntryPage } from '../../entities/session/EntryPage';
+import { MethodChooser } from '../../features/unlockMethod/MethodChooser';
+import { chooseNoLock, useUser } from '../../shared/auth';
+import { Button, Text } from '../../shared/ui';
+
+export function UnlockSetupScreen() {
+  const user = useUser();
+  return (
+    <EntryPage
+      icon="checkmark"
+      tone="good"
+      title="Set up unlock"
+      subtitle={`You are signed in to ${user.organisation.name} as ${user.name}. How will you get in next time?`}
+    >
+      <MethodChooser>
+        <Button label="Skip for now" variant="plain" onPress={chooseNoLock} />
+        <Text variant="secondary" center>
+          If you skip, nothing is saved on this device and you sign in each time.
+        </Text>
+      </MethodChooser>
+    </EntryPage>
+  );
+}

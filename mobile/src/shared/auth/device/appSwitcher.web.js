@@ -1,0 +1,3 @@
+export { Fragment as AboveEverything } from 'react';
+
+export const hideFromAppSwitcher = () => undefined;

@@ -1,0 +1,14 @@
+export { chooseLock, chooseNoLock } from './chooseLock';
+export { onLock, onWipe } from './cleanUps';
+export { describeBiometrics } from './device/biometrics';
+export { canUsePassword } from './device/passwordKey';
+export { hostOf } from './invitationLink';
+export { runSession } from './launch';
+export { hasLock, MAX_ATTEMPTS } from './machine';
+export { SessionEndedError } from './openAccount';
+export { keepsDataOnDevice, openBytes, sealBytes, sealedStorage } from './sealedStorage';
+export { useSession, useUser } from './sessionStore';
+export { agree, chooseServer, decline, signIn } from './signIn';
+export { signOut } from './signOut';
+export { currentAccessToken, renewAccessToken, updateUser } from './tokens';
+export { proveIdentity, unlock } from './unlock';
