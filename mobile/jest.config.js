@@ -21,7 +21,11 @@ function project(platform) {
       untransformed.replace('(?!(', '(?!(@noble|victory-native|'),
       ...otherIgnored,
     ],
-    setupFilesAfterEnv: ['<rootDir>/testing/setup.js', '<rootDir>/testing/unlockSetup.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/testing/setup.js',
+      '<rootDir>/testing/unlockSetup.js',
+      '<rootDir>/testing/filesSetup.js',
+    ],
   };
 }
 

@@ -2,8 +2,12 @@
 // it is made, because a wipe can come at launch, before any screen has been loaded.
 import { Image } from 'expo-image';
 import { onLock, onWipe } from '../shared/auth';
+import { eraseKeptFiles } from '../shared/files/keptFiles';
+import { eraseLentFiles } from '../shared/files/lentFiles';
 import { dismissOverlays } from '../shared/ui';
 
 onLock(dismissOverlays);
 onLock(() => Image.clearMemoryCache());
 onWipe(() => Image.clearDiskCache());
+onLock(eraseLentFiles);
+onWipe(eraseKeptFiles);

@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// pdf.js and the script that drives it run in a browser engine, not in the app's own. As assets
+// they ship untouched and cost nothing until a PDF is opened.
+config.resolver.assetExts.push('min.mjs', 'page.mjs');
+
+module.exports = config;

@@ -1,0 +1,41 @@
+import { lineQuantity } from '@emc/rules/billWording';
+import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatMoney, formatPrice } from '../../shared/format';
+import { Divider, Row, Stack, Text } from '../../shared/ui';
+import { tabular } from '../../shared/ui/Text';
+
+/** Rows of `{title, details, amount, action?}` on hairlines. */
+export function AmountRows({ rows }) {
+  return rows.map(({ title, details, amount, action }, index) => (
+    <Fragment key={index}>
+      {index > 0 && <Divider />}
+      <Row accessible gap="md" style={styles.row}>
+        <Stack gap={2} style={styles.words}>
+          <Text variant="label">{title}</Text>
+          {details.filter(Boolean).map((detail) => (
+            <Text key={detail} variant="secondary">
+              {detail}
+            </Text>
+          ))}
+        </Stack>
+        <Text variant="label" style={tabular}>
+          {amount}
+        </Text>
+      </Row>
+      {action}
+    </Fragment>
+  ));
+}
+
+/** A line with its working. A plain amount, such as a credit, has none. */
+export const rowOfLine = (line, currency) => ({
+  title: line.description,
+  details: [
+    line.unit && `${lineQuantity(line)} × ${formatPrice(line.unitPrice, currency)}`,
+    line.note,
+  ],
+  amount: formatMoney(line.amount, currency),
+});
+
+const styles = StyleSheet.create({ row: { alignItems: 'flex-start' }, words: { flex: 1 } });

@@ -1,0 +1,62 @@
+import { lineQuantity, signedMoney } from '@emc/rules/billWording';
+import { StyleSheet } from 'react-native';
+import { countOf, formatChange, formatMoney } from '../../shared/format';
+import { Divider, ListRow, Row, Stack, StatusPill, Text } from '../../shared/ui';
+import { tabular } from '../../shared/ui/Text';
+import { badgeOf, operatorPillOf } from './billLooks';
+import { checkedTotal, MismatchPill } from './TotalMismatch';
+
+const MOST_LINES = 4;
+
+function changeOf({ total, previousTotal, change, currency }) {
+  if (change === null) return 'No bill last month';
+  if (change === 0) return 'Same as last month';
+  const share = formatChange(total, previousTotal);
+  return `${signedMoney(change, currency)}${share ? ` (${share})` : ''}`;
+}
+
+function LineDigest({ lines, currency }) {
+  const shown = lines.length > MOST_LINES ? lines.slice(0, MOST_LINES - 1) : lines;
+  return (
+    <Stack gap={2}>
+      {shown.map((line, index) => (
+        <Row key={index} gap="md">
+          <Text variant="secondary" numberOfLines={1} style={styles.description}>
+            {line.description}
+            {line.stayIndex !== null && line.kind !== 'fixed' && ` • ${lineQuantity(line)}`}
+          </Text>
+          <Text variant="secondary" style={tabular}>
+            {formatMoney(line.amount, currency)}
+          </Text>
+        </Row>
+      ))}
+      {shown.length < lines.length && (
+        <Text variant="secondary">and {countOf(lines.length - shown.length, 'more line')}</Text>
+      )}
+    </Stack>
+  );
+}
+
+/** One tenant's total, its change from last month, and its lines. */
+export function RunBillRow({ bill, onPress }) {
+  const { shown, mismatch } = checkedTotal(bill);
+  return (
+    <ListRow
+      {...badgeOf(bill)}
+      title={bill.tenantName}
+      subtitle={[bill.number, changeOf(bill)]}
+      value={formatMoney(shown, bill.currency)}
+      right={mismatch ? <MismatchPill /> : bill.held && <StatusPill {...operatorPillOf(bill)} />}
+      onPress={onPress}
+    >
+      {bill.lines.length > 0 && (
+        <>
+          <Divider />
+          <LineDigest lines={bill.lines} currency={bill.currency} />
+        </>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ description: { flex: 1 } });

@@ -1,0 +1,59 @@
+import { stayCaveats, stayDates, stayReads } from '@emc/rules/billWording';
+import dayjs from 'dayjs';
+import { StyleSheet } from 'react-native';
+import { BarChart } from '../../shared/charts';
+import { Card, DetailRows, Divider, IconButton, Notice, Row, Stack, Text } from '../../shared/ui';
+import { MeterBadge } from '../meter/MeterBadge';
+import { AmountRows, rowOfLine } from './AmountRows';
+
+function DailyUse({ stay }) {
+  const points = stay.daily.map((value, day) => ({
+    value,
+    estimated: stay.estimatedDays.includes(day),
+  }));
+  return (
+    <BarChart
+      label={`${stay.name} by day`}
+      unit={stay.unit}
+      points={points}
+      labelAt={(day) => dayjs(stay.firstDay).add(day, 'day').format('D MMM')}
+      height={110}
+    />
+  );
+}
+
+/** One meter on a bill: the stay, how its reads give the quantity, and the lines that it led to. */
+export function StayCard({ stay, lines, currency, onOpenMeter }) {
+  const caveats = stayCaveats(stay);
+  return (
+    <Card>
+      <Row gap="md">
+        <MeterBadge kind={stay.kind} size={40} />
+        <Stack gap={2} style={styles.words}>
+          <Text variant="strong" role="heading" aria-level={3}>
+            {stay.name}
+          </Text>
+          <Text variant="secondary">
+            {stay.siteName} • {stay.place}
+          </Text>
+        </Stack>
+        {onOpenMeter && (
+          <IconButton icon="chevron-forward" label={`Open ${stay.name}`} onPress={onOpenMeter} />
+        )}
+      </Row>
+      {stay.daily.length > 1 && stay.daily.some(Boolean) && <DailyUse stay={stay} />}
+      <DetailRows
+        rows={[
+          { label: 'Meter', value: stay.serial },
+          { label: 'Dates', value: stayDates(stay) },
+          ...stayReads(stay),
+        ]}
+      />
+      {caveats.length > 0 && <Notice tone="warning" message={caveats.join(' ')} />}
+      {lines.length > 0 && <Divider />}
+      <AmountRows rows={lines.map((line) => rowOfLine(line, currency))} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flex: 1 } });
