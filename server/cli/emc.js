@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { addAccountCommands } from '../accounts/commands.js';
+import { addCrashCommand } from '../crashes/commands.js';
 import { addDemoCommand } from '../demo/commands.js';
 import { addSetupCommand } from '../estate/commands.js';
 import { addImportCommands } from '../imports/commands.js';
@@ -14,6 +15,7 @@ addSetupCommand(program);
 addImportCommands(program);
 addAccountCommands(program);
 addBackupCommands(program);
+addCrashCommand(program);
 
 try {
   await program.parseAsync();

@@ -6,6 +6,7 @@ import { guardRoutes } from '../accounts/guardRoutes.js';
 import { accountPages, accountRoutes } from '../accounts/routes.js';
 import { alarmRoutes } from '../alarms/routes.js';
 import { billingRoutes } from '../billing/routes.js';
+import { crashRoutes } from '../crashes/routes.js';
 import { dashboardRoutes } from '../dashboard/routes.js';
 import { estateRoutes } from '../estate/routes.js';
 import { eventRoutes } from '../events/routes.js';
@@ -26,6 +27,7 @@ const SUBJECTS = [
   alarmRoutes,
   eventRoutes,
   noticeRoutes,
+  crashRoutes,
 ];
 
 const OPENAPI = {

@@ -3,10 +3,10 @@ import { belongsTo, createIndex, createOwnedTable, required, startsAtZero } from
 export async function up(db) {
   // Rises whenever one of the site's alarms is raised, acknowledged or cleared.
   await db.schema.alterTable('sites').addColumn('alarmsRevision', 'bigint', startsAtZero).execute();
-  await db.schema
-    .alterTable('organisations')
-    .addColumn('rulesRevision', 'bigint', startsAtZero)
-    .execute();
+  // These move with every change to an organisation's rules or alarms.
+  const organisations = db.schema.alterTable('organisations');
+  await organisations.addColumn('watchRevision', 'bigint', startsAtZero).execute();
+  await organisations.addColumn('watchChangedAt', 'bigint', startsAtZero).execute();
 
   await createOwnedTable(db, 'alarmRules')
     .addColumn('name', 'text', required)
@@ -18,6 +18,8 @@ export async function up(db) {
     .addColumn('durationMin', 'integer', required)
     .addColumn('severity', 'text', required)
     .addColumn('enabled', 'integer', required)
+    // Set while the condition holds but has not yet lasted the duration.
+    .addColumn('heldSince', 'bigint')
     .execute();
   await createIndex(db, 'alarmRules', ['orgId']);
 
@@ -36,10 +38,13 @@ export async function up(db) {
     .addColumn('raisedAt', 'bigint', required)
     .addColumn('acknowledgedBy', 'text')
     .addColumn('clearedAt', 'bigint')
-    // 0 while an outage waits for its neighbours, so that they share one notice.
-    .addColumn('announced', 'integer', required)
+    // Orders a list by state and then by age, in one column that a cursor can follow.
+    .addColumn('urgency', 'bigint', required)
+    // Outages of one incident share a notice. Null until it has been sent.
+    .addColumn('incident', 'text')
     .execute();
-  await createIndex(db, 'alarms', ['orgId', 'state', 'raisedAt']);
+  await createIndex(db, 'alarms', ['orgId', 'state']);
+  await createIndex(db, 'alarms', ['orgId', 'urgency']);
   await createIndex(db, 'alarms', ['meterId', 'state']);
 
   await createIndex(db, 'events', ['orgId', 'type', 'at']);

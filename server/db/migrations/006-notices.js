@@ -56,13 +56,13 @@ export async function up(db) {
   await createOwnedTable(db, 'pushTokens')
     .addColumn('userId', 'text', belongsTo('users'))
     // A token goes with its session, however that ends.
-    .addColumn('sessionId', 'text', (column) =>
-      belongsTo('sessions')(column).onDelete('cascade').unique(),
-    )
+    .addColumn('sessionId', 'text', (column) => belongsTo('sessions')(column).onDelete('cascade'))
+    .addColumn('registeredAt', 'bigint', required)
     .addColumn('token', 'text', (column) => column.notNull().unique())
     .addColumn('platform', 'text', required)
     .execute();
   await createIndex(db, 'pushTokens', ['userId']);
+  await createIndex(db, 'pushTokens', ['sessionId']);
 
   await db.schema
     .createTable('crashReports')
