@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '../support/calendar.js';
 
 // Meters that have lost their clock report 1970 or 2000.
-const EARLIEST = Date.UTC(2005, 0, 1);
+export const EARLIEST = Date.UTC(2005, 0, 1);
 const MOST_AHEAD = 15 * MINUTE;
 export const LONGEST_INTERVAL = 31 * DAY + HOUR;
 const LARGEST = 1e12;

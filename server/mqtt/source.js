@@ -1,7 +1,6 @@
 import { number, object, string } from 'yup';
 import { METER_UNITS } from '#rules/units';
-
-const DEVICES = ['shelly-em', 'shelly-3em', 'tasmota', 'zigbee2mqtt', 'json'];
+import { DEVICES } from './devices.js';
 
 const field = (units) =>
   object({
@@ -13,7 +12,7 @@ const field = (units) =>
 
 /** A meter's `mqtt` entry in the setup file. */
 export const mqttSourceSchema = object({
-  device: string().lowercase().oneOf(DEVICES).required(),
+  device: string().lowercase().oneOf(Object.keys(DEVICES)).required(),
   topic: string()
     .max(300)
     .matches(/^[^#+\0]+$/, '${path} must name one topic, with no # or +')
