@@ -8,6 +8,9 @@ import { startNoticeJobs } from './notices/jobs.js';
 // Each starts its background work and gives a function that stops it.
 const JOBS = [startAccountJobs, startAlarmJobs, startBillingJobs, startMqttJobs, startNoticeJobs];
 
+// A log on a full disk cannot be written, which would otherwise end the process.
+process.stderr.on('error', () => {});
+
 /** Listens and starts the background work. */
 export async function serve(platform, { host, port, prepare, jobs = JOBS }) {
   const app = await buildServer(platform, { prepare });

@@ -5,7 +5,7 @@ const meter = (serial, tenant) => ({
   floor: 'Deck',
   kind: 'electric',
   unit: 'kWh',
-  occupancy: [{ tenant, tariff: 'standard', from: '2024-01-01' }],
+  occupancy: [{ tenant, tariff: 'standard', from: '2020-01-01' }],
 });
 
 /** A small setup document: one site, and a meter for each of `tenants` (refs), from E-1 upwards. */

@@ -12,11 +12,9 @@ import { createTestDatabase } from './testPlatform.js';
 
 const EMC = fileURLToPath(new URL('../cli/emc.js', import.meta.url));
 
-/** `wrapper` is a command that goes before `node`. None of the caller's own settings is passed on. */
-function spawnEmc(commandLine, env, wrapper = []) {
-  const [command, ...parameters] = [...wrapper, process.execPath, EMC, ...commandLine];
-  return spawn(command, parameters, { env: { PATH: process.env.PATH, ...env } });
-}
+/** None of the caller's own settings is passed on, so a test cannot reach real data or mail. */
+const spawnEmc = (commandLine, env) =>
+  spawn(process.execPath, [EMC, ...commandLine], { env: { PATH: process.env.PATH, ...env } });
 
 async function runEmc(commandLine, env) {
   const child = spawnEmc(commandLine, env);
@@ -33,8 +31,8 @@ async function runEmc(commandLine, env) {
   };
 }
 
-async function startServe(env, wrapper) {
-  const child = spawnEmc(['serve', '--port', '0', '--json'], env, wrapper);
+async function startServe(env) {
+  const child = spawnEmc(['serve', '--port', '0', '--json'], env);
   const closed = once(child, 'close');
   let log = '';
   child.stderr.on('data', (chunk) => (log += chunk));
@@ -72,8 +70,8 @@ export async function createInstallation({ sqlite = false, env: extraEnv } = {})
     env,
     platform,
     emc: (...commandLine) => runEmc(commandLine, env),
-    async serve({ env: changes, wrapper } = {}) {
-      const server = await startServe({ ...env, ...changes }, wrapper);
+    async serve({ env: changes } = {}) {
+      const server = await startServe({ ...env, ...changes });
       servers.push(server);
       return server;
     },

@@ -80,6 +80,7 @@ header {
   gap: 8px;
   justify-items: center;
   text-align: center;
+  text-wrap: balance;
 }
 
 header img {
@@ -113,10 +114,6 @@ footer {
 form {
   display: grid;
   gap: 16px;
-}
-
-noscript {
-  display: contents;
 }
 
 .field {
