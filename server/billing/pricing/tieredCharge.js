@@ -1,0 +1,26 @@
+import Big from 'big.js';
+import { roundTo } from '#rules/money';
+import { figure, measure } from '../wording.js';
+
+function nameOfTier(floor, ceiling, unit) {
+  if (ceiling === Infinity) return floor === 0 ? 'all use' : `over ${measure(floor, unit)}`;
+  return `${floor === 0 ? 'first' : `${figure(floor)} to`} ${measure(ceiling, unit)}`;
+}
+
+/** A line for each tier that the use reaches. Limits shrink with the share of the month. */
+export function tieredCharge({ name, tiers }, { meter, used, share }) {
+  const lines = [];
+  let floor = 0;
+  for (const { name: tierName, upTo, price } of tiers) {
+    const ceiling = upTo == null ? Infinity : roundTo(new Big(upTo).times(share), 3);
+    lines.push({
+      description: `${name}: ${tierName ?? nameOfTier(floor, ceiling, meter.unit)}`,
+      quantity: new Big(Math.min(used, ceiling)).minus(floor).toNumber(),
+      unit: meter.unit,
+      unitPrice: price,
+    });
+    if (used <= ceiling) break;
+    floor = ceiling;
+  }
+  return lines;
+}

@@ -1,0 +1,49 @@
+import { formatDate, formatPeriod } from '#rules/formatDates';
+import { formatMoney } from '#rules/formatNumbers';
+import { enqueueNotices } from '../notices/outbox.js';
+import { loadUnheldBills } from './bills.js';
+import { takeStep } from './runs.js';
+import { billNumber, describeRunTotal } from './wording.js';
+
+function whatIsOwed(run, { totalCents }) {
+  const amount = formatMoney(Math.abs(totalCents) / 100, run.currency);
+  if (totalCents < 0) return `${amount} is in your favour.`;
+  if (totalCents === 0) return 'There is nothing to pay.';
+  return `${amount} is due by ${formatDate(run.dueOn)}.`;
+}
+
+function noticeOf(run, issuer, bill) {
+  const month = formatPeriod(run.period);
+  const number = billNumber(run.numberPrefix, bill.sequence);
+  const owed = whatIsOwed(run, bill);
+  const paragraphs = [
+    `Dear ${bill.tenantName},`,
+    `Your bill ${number} for ${month} is attached. ${owed}`,
+    bill.totalCents > 0 && issuer.howToPay && `How to pay: ${issuer.howToPay}`,
+    issuer.contact && `Questions: ${issuer.contact}`,
+    issuer.name,
+  ];
+  return {
+    key: `bill:${bill.id}`,
+    batch: run.id,
+    topic: 'bills',
+    tenantId: bill.tenantId,
+    title: `Your bill for ${month}`,
+    body: owed,
+    data: { billId: bill.id },
+    mail: {
+      subject: `${issuer.name}: bill ${number} for ${month}`,
+      text: paragraphs.filter(Boolean).join('\n\n'),
+    },
+  };
+}
+
+/** Queues every tenant's notice in the same transaction that marks the run sent. */
+export const sendRun = (platform, actor, runId) =>
+  takeStep(platform, actor, runId, 'send', async ({ trx, run }) => {
+    const issuer = JSON.parse(run.issuer);
+    const bills = await loadUnheldBills(trx, runId);
+    const notices = bills.map((bill) => noticeOf(run, issuer, bill));
+    await enqueueNotices(platform, trx, run.orgId, notices);
+    return `Sent ${describeRunTotal(run)}`;
+  });
