@@ -1,0 +1,81 @@
+import { isOffline, OFFLINE_AFTER_MS } from '#rules/presence';
+import { MICRO, toMicro } from '../metering/amounts.js';
+import { liveValueOf } from '../metering/meterStates.js';
+import { isConsumption, ownShares, upstreamOf } from '../metering/totals.js';
+import { MINUTE } from '../support/calendar.js';
+import { meterHealth } from './health.js';
+import { loadOf } from './loadCurve.js';
+import { ownUseOf, useInFirst } from './ownUse.js';
+import { sumOfMeters } from './placeSums.js';
+
+const NO_ALARMS = [];
+
+/** When the figures next change with no new reading: something goes stale, or the minute turns. */
+function nextChange(states, now) {
+  let next = now - (now % MINUTE) + MINUTE;
+  for (const { lastSeenAt, powerAt, rateAt } of states.values()) {
+    for (const at of [lastSeenAt, powerAt, rateAt]) {
+      if (!isOffline(at, now)) next = Math.min(next, at + OFFLINE_AFTER_MS + 1);
+    }
+  }
+  return next;
+}
+
+function entryOf(meter, { states, alarms: alarmsByMeter, rowsByDay }, frame, now) {
+  const state = states.get(meter.id);
+  const alarms = alarmsByMeter.get(meter.id) ?? NO_ALARMS;
+  const today = rowsByDay.get(frame.day).get(meter.id);
+  const { status, concern } = meterHealth(state, alarms, now);
+  return {
+    meter,
+    state,
+    alarms,
+    status,
+    concern,
+    liveValue: liveValueOf(meter, state, now),
+    todayUse: today ? Math.round(today.total * meter.multiplier) / MICRO : null,
+    share: null,
+  };
+}
+
+/**
+ * Everything live about one site at `now`. An entry's `share` is what an electricity meter adds to
+ * the totals above it, in whole millionths, so that every level is exactly the sum of the next.
+ */
+export function tallySite(readings, frame, now) {
+  const { site } = readings;
+  const entries = new Map();
+  for (const meter of site.meters) entries.set(meter, entryOf(meter, readings, frame, now));
+
+  const counted = site.meters.filter(isConsumption);
+  const useByDay = new Map();
+  for (const [day, rows] of readings.rowsByDay) useByDay.set(day, ownUseOf(counted, rows));
+  const live = ownShares(counted, (meter) => entries.get(meter).liveValue);
+
+  for (const meter of counted) {
+    const entry = entries.get(meter);
+    const today = useByDay.get(frame.day).get(meter);
+    const past = useByDay.get(frame.pastDay).get(meter);
+    // A meter that reports every quarter hour is compared up to its last report, not up to now.
+    const measuredAt = entry.state?.rateAt;
+    const knownUntil = isOffline(measuredAt, now) ? now : Math.min(measuredAt, now);
+    entry.share = {
+      live: live.has(meter) ? toMicro(live.get(meter)) : null,
+      today: today ? useInFirst(today) : 0,
+      lastWeek: past ? useInFirst(past, frame.pastSlotsBy(knownUntil)) : null,
+      knownUntil,
+      coveredBy: upstreamOf(meter, (each) => live.has(each)),
+    };
+  }
+
+  return {
+    site,
+    frame,
+    entries,
+    useByDay,
+    sums: sumOfMeters([...entries.values()]),
+    load: loadOf(site, useByDay, counted),
+    madeAt: now,
+    expiresAt: nextChange(readings.states, now),
+  };
+}
