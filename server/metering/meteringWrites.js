@@ -2,6 +2,7 @@ import { insertRows } from '../db/bulk.js';
 import { recordEvents } from '../events/recordEvents.js';
 import { HOUR, MINUTE, periodOfDay, shiftPeriod } from '../support/calendar.js';
 import { MICRO } from './amounts.js';
+import { hasOverlap, OVERLAP_DEPTH } from './overlaps.js';
 import { packSlots } from './slots.js';
 import { spreadOverDays } from './spreadOverDays.js';
 import { extentOf, reachesBeyond } from './timeline.js';
@@ -73,7 +74,10 @@ export class MeteringWrites {
     let window = wholeDays(meter.site, span);
     let measures = await timeline.measures(window);
     // A long measure that overlaps the change is shared out afresh along its whole length.
-    const reach = extentOf(measures.filter(({ from, to }) => to > span.from && from < span.to));
+    let reach = span;
+    for (let depth = 0; depth < OVERLAP_DEPTH && hasOverlap(measures); depth += 1) {
+      reach = extentOf(measures.filter(({ from, to }) => to > reach.from && from < reach.to));
+    }
     if (reachesBeyond(reach, window)) {
       window = wholeDays(meter.site, extentOf([reach, window]));
       measures = await timeline.measures(window);

@@ -1,6 +1,6 @@
 import { amountBefore } from './amounts.js';
 
-const isRegisterStep = (measure) => measure.closing !== null;
+export const isRegisterStep = (measure) => measure.closing !== null;
 
 function isFiner(a, b) {
   if (isRegisterStep(a) !== isRegisterStep(b)) return isRegisterStep(b);
@@ -39,17 +39,27 @@ function spreadRemainder({ measure, stretches, measuredByOthers }) {
   });
 }
 
+export const byStart = (a, b) => a.from - b.from;
+
+export function hasOverlap(measures) {
+  for (let index = 1; index < measures.length; index += 1) {
+    if (measures[index].from < measures[index - 1].to) return true;
+  }
+  return false;
+}
+
+const settle = (measures) => divide(measures.sort(byStart)).flatMap(spreadRemainder);
+
+/** How many overlaps away a measure can change another's share: see the two rounds below. */
+export const OVERLAP_DEPTH = 2;
+
 /**
  * Measures, sorted by start, cut so that no time counts twice. The finest measure of any moment
- * stands (intervals before registers), and a coarser one spreads what is left of it over the rest.
+ * stands, and a coarser one spreads what is left of it over the rest. Intervals are settled among
+ * themselves first; a register then fills what they leave.
  */
 export function withoutOverlaps(measures) {
-  let overlapping = false;
-  for (let index = 1; index < measures.length && !overlapping; index += 1) {
-    overlapping = measures[index].from < measures[index - 1].to;
-  }
-  if (!overlapping) return measures;
-  return divide(measures)
-    .flatMap(spreadRemainder)
-    .sort((a, b) => a.from - b.from);
+  if (!hasOverlap(measures)) return measures;
+  const intervals = settle(measures.filter((measure) => !isRegisterStep(measure)));
+  return settle([...intervals, ...measures.filter(isRegisterStep)]);
 }

@@ -1,6 +1,6 @@
 import { SLOT } from '../support/calendar.js';
 import { amountBefore, MICRO, toMicro } from './amounts.js';
-import { withoutOverlaps } from './overlaps.js';
+import { isRegisterStep, withoutOverlaps } from './overlaps.js';
 import { dayFromSlots, ESTIMATED, KNOWN, PARTIAL, RESET } from './slots.js';
 
 function spreadOverSlots(pieces, { from, to }, origin, count) {
@@ -51,7 +51,7 @@ export function spreadOverDays(meter, measures, window) {
     rows.push(dayFromSlots(day, values.subarray(...range), flags.subarray(...range)));
   }
 
-  const steps = measures.filter((measure) => measure.closing !== null);
+  const steps = measures.filter(isRegisterStep);
   let first = 0;
   for (const row of rows) {
     const from = Math.max(calendar.startOfDay(row.day), window.from);

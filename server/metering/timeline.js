@@ -1,4 +1,5 @@
 import { MICRO } from './amounts.js';
+import { byStart, OVERLAP_DEPTH } from './overlaps.js';
 import { pageDayOf } from './page.js';
 import { PageStore } from './pageStore.js';
 import { RegisterCleaner } from './registerCleaner.js';
@@ -135,14 +136,18 @@ export class Timeline {
     const steps = await this.#registerSteps(window);
     const intervals = await this.#intervals(window);
     if (steps.length === 0) return intervals;
-    return intervals.length === 0 ? steps : steps.concat(intervals).sort((a, b) => a.from - b.from);
+    return intervals.length === 0 ? steps : steps.concat(intervals).sort(byStart);
   }
 
-  /** The measures in a window, by start, with any outside it that overlap one of those. */
+  /** The measures in a window, by start, with those outside it that bear on their shares. */
   async measures(window) {
-    const measures = await this.#overlapping(window);
+    let measures = await this.#overlapping(window);
     if (this.state.longestInterval === null) return measures;
-    const extent = extentOf(measures);
-    return reachesBeyond(extent, window) ? this.#overlapping(extent) : measures;
+    for (let depth = 0, covered = window; depth < OVERLAP_DEPTH; depth += 1) {
+      const extent = extentOf([covered, extentOf(measures)]);
+      if (!reachesBeyond(extent, covered)) break;
+      measures = await this.#overlapping((covered = extent));
+    }
+    return measures;
   }
 }
