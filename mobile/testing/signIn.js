@@ -1,4 +1,4 @@
-import { act, cleanup } from '@testing-library/react-native';
+import { act, cleanupAsync } from '@testing-library/react-native';
 
 // Loaded on use, so that a test file's own jest.mock calls apply to the app's modules.
 const auth = (name) => require(`../src/shared/auth/${name}`);
@@ -12,7 +12,7 @@ export async function forgetSession() {
 
 /** Kills the app. Render it again to launch it. */
 export async function relaunch() {
-  cleanup();
+  await cleanupAsync();
   await forgetSession();
 }
 
