@@ -53,11 +53,14 @@ export async function markAcknowledged({ trx, run, note }, { actor, at }, checks
 
 function chosenChecks(checks, { checkIds, kind }) {
   if (Boolean(checkIds) === Boolean(kind)) throw invalid('Give either checkIds or a kind.');
-  if (checkIds) return checksWithIds(checks, checkIds);
-  if (CHECK_KINDS[kind].oneByOne) {
+  const chosen = checkIds
+    ? checksWithIds(checks, checkIds)
+    : checks.filter((check) => check.kind === kind && isOpenCheck(check));
+  const isGroup = Boolean(kind) || chosen.length > 1;
+  if (isGroup && chosen.some((check) => CHECK_KINDS[check.kind].oneByOne)) {
     throw invalid('Each implausible jump must be acknowledged on its own.', 'one_by_one');
   }
-  return checks.filter((check) => check.kind === kind && isOpenCheck(check));
+  return chosen;
 }
 
 /** Acknowledges warnings ahead of Approve: those in `checkIds`, or all open ones of a `kind`. */

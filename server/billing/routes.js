@@ -103,6 +103,12 @@ function runRoutes(app, platform) {
   );
 }
 
+// Many HTTP clients name a content type even when they send nothing, which Fastify would refuse.
+async function allowNoBody({ headers }) {
+  const isEmpty = !headers['transfer-encoding'] && !Number(headers['content-length']);
+  if (isEmpty) delete headers['content-type'];
+}
+
 function runActions(app, platform) {
   /** Each action on a run answers the run. */
   const action = (path, { method = 'POST', bodyLimit, ...schema }, act) =>
@@ -110,6 +116,7 @@ function runActions(app, platform) {
       method,
       url: `/billing-runs/:id/${path}`,
       bodyLimit,
+      preParsing: allowNoBody,
       ...forOperators({ params: byId, response: { 200: schemas.run }, ...schema }),
       async handler(request) {
         await act(request);

@@ -1,21 +1,14 @@
-import { formatDate, formatPeriod } from '#rules/formatDates';
-import { formatMoney } from '#rules/formatNumbers';
+import { paymentSentence } from '#rules/billWording';
+import { formatPeriod } from '#rules/formatDates';
 import { enqueueNotices } from '../notices/outbox.js';
 import { loadUnheldBills } from './bills.js';
 import { takeStep } from './runs.js';
 import { billNumber, describeRunTotal } from './wording.js';
 
-function whatIsOwed(run, { totalCents }) {
-  const amount = formatMoney(Math.abs(totalCents) / 100, run.currency);
-  if (totalCents < 0) return `${amount} is in your favour.`;
-  if (totalCents === 0) return 'There is nothing to pay.';
-  return `${amount} is due by ${formatDate(run.dueOn)}.`;
-}
-
 function noticeOf(run, issuer, bill) {
   const month = formatPeriod(run.period);
   const number = billNumber(run.numberPrefix, bill.sequence);
-  const owed = whatIsOwed(run, bill);
+  const owed = paymentSentence({ ...run, issuer, number, total: bill.totalCents / 100 });
   const paragraphs = [
     `Dear ${bill.tenantName},`,
     `Your bill ${number} for ${month} is attached. ${owed}`,

@@ -99,5 +99,7 @@ export function stayChecks(stay, facts) {
 }
 
 /** What must not slip through in an adjustment to an approved month. */
-export const repricedStayChecks = (stay, isAdjusted) =>
-  findings(Object.entries({ no_tariff: noTariff, ...(isAdjusted && { jump }) }), stay, {});
+export const repricedStayChecks = (stay, { isAdjusted, lastMonth }) =>
+  findings(Object.entries({ no_tariff: noTariff, ...(isAdjusted && { jump }) }), stay, {
+    lastMonth,
+  });

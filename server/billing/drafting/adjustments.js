@@ -5,6 +5,7 @@ import { lumpSumLine } from '../pricing/lines.js';
 import { figure, measure, nameOfMeter } from '../wording.js';
 import { addClaims, claimKey, claimOfEntry, claimsOfStay } from './claims.js';
 import { loadWrittenSince } from './inputs.js';
+import { loadLastMonth } from './lookBack.js';
 import { measureMonth } from './measureMonth.js';
 import { metersWithChangedTerms } from './terms.js';
 
@@ -81,8 +82,12 @@ async function reprice(db, estate, period, meters, sheets) {
     }
 
     const adjusted = new Set(differences.map(({ tenantId, meterId }) => `${tenantId} ${meterId}`));
+    const lastMonths = await loadLastMonth(db, estate, ids, period);
     for (const stay of stays) {
-      const checks = repricedStayChecks(stay, adjusted.has(`${stay.tenant.id} ${stay.meter.id}`));
+      const checks = repricedStayChecks(stay, {
+        isAdjusted: adjusted.has(`${stay.tenant.id} ${stay.meter.id}`),
+        lastMonth: lastMonths.get(stay.meter.id),
+      });
       if (checks.length === 0) continue;
       const sheet = sheets.of(stay.tenant.id);
       sheet.checks.push(...checks.map((check) => inMonth(check, period)));

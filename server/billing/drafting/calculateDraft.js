@@ -24,8 +24,8 @@ async function addStays({ db, estate, period, now }, sheets) {
   const totals = new Map();
   const checks = [];
   for await (const batch of measureMonth(db, [...estate.meters.values()], period)) {
-    const meters = batch.map(({ meter }) => meter);
-    const lastMonths = await loadLastMonth(db, estate, meters, period);
+    const ids = batch.map(({ meter }) => meter.id);
+    const lastMonths = await loadLastMonth(db, estate, ids, period);
     for (const { meter, spans, stays } of batch) {
       const days = spans.flatMap((span) => span.days);
       if (days.length > 0) totals.set(meter, totalOfDays(days));

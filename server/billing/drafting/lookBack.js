@@ -9,17 +9,13 @@ const LEAST_SLOTS = DAY / SLOT;
  * By meter id, the month before `period`: the meter's `meanSlot`, and its `tenant` if one had it
  * from start to end.
  */
-export async function loadLastMonth(db, estate, meters, period) {
+export async function loadLastMonth(db, estate, meterIds, period) {
   const lastPeriod = shiftPeriod(period, -1);
   const { firstDay, endDay } = daysOfPeriod(lastPeriod);
   const rows = await db
     .selectFrom('meterDays')
     .select(({ fn }) => ['meterId', fn.sum('total').as('total'), fn.sum('knownSlots').as('slots')])
-    .where(
-      'meterId',
-      'in',
-      meters.map((meter) => meter.id),
-    )
+    .where('meterId', 'in', meterIds)
     .where('day', '>=', firstDay)
     .where('day', '<', endDay)
     .groupBy('meterId')

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR } from '../../support/calendar.js';
+import { testApi } from '../../testing/testApi.js';
 import {
   billingSite,
   energy,
@@ -16,14 +17,14 @@ const JUNE = '2024-06';
 const tenADay = Array(30).fill(10);
 
 /** Ann's June bill after `used` on E-1. */
-async function billFor(t, used, options) {
-  const site = await billingSite(t, options);
+async function billFor(used, options) {
+  const site = await billingSite(options);
   await site.daily('E-1', '2024-06-03', [used]);
   return site.billOf(await site.draft(JUNE));
 }
 
-test('acceptance 11: 100 × 0.25 and 1 × 10 make 35.00', async (t) => {
-  const bill = await billFor(t, 100, { charges: [energy(0.25), fixed(10)] });
+test('acceptance 11: 100 × 0.25 and 1 × 10 make 35.00', async () => {
+  const bill = await billFor(100, { charges: [energy(0.25), fixed(10)] });
   assert.deepEqual(figures(bill), [
     [100, 0.25, 25],
     [1, 10, 10],
@@ -35,33 +36,33 @@ test('acceptance 11: 100 × 0.25 and 1 × 10 make 35.00', async (t) => {
   assert.equal(bill.total, 35);
 });
 
-test('the total is the sum of the printed lines', async (t) => {
-  const bill = await billFor(t, 0.333, { charges: [energy(1), energy(1), energy(1)] });
+test('the total is the sum of the printed lines', async () => {
+  const bill = await billFor(0.333, { charges: [energy(1), energy(1), energy(1)] });
   assert.equal(bill.total, 0.99);
 });
 
-test('halves round away from zero, for a credit too', async (t) => {
-  const bill = await billFor(t, 2.25, { charges: [energy(64.22), energy(-64.22)] });
+test('halves round away from zero, for a credit too', async () => {
+  const bill = await billFor(2.25, { charges: [energy(64.22), energy(-64.22)] });
   assert.deepEqual(figures(bill), [
     [2.25, 64.22, 144.5],
     [2.25, -64.22, -144.5],
   ]);
 });
 
-test('a long price keeps its decimals', async (t) => {
-  assert.deepEqual(figures(await billFor(t, 1000, { charges: [energy(0.02925)] })), [
+test('a long price keeps its decimals', async () => {
+  assert.deepEqual(figures(await billFor(1000, { charges: [energy(0.02925)] })), [
     [1000, 0.02925, 29.25],
   ]);
 });
 
-test('the amount is of the quantity as printed, after the multiplier', async (t) => {
+test('the amount is of the quantity as printed, after the multiplier', async () => {
   const meters = [meter('E-1', [stay('ann')], { multiplier: 40 })];
-  const bill = await billFor(t, 0.100013, { charges: [energy(1000)], meters });
+  const bill = await billFor(0.100013, { charges: [energy(1000)], meters });
   assert.deepEqual(figures(bill), [[4.001, 1000, 4001]]);
 });
 
-test('138.66 and 19% tax make 165.01, in the CSV too', async (t) => {
-  const site = await billingSite(t, { charges: [fixed(138.66)], taxRate: 0.19 });
+test('138.66 and 19% tax make 165.01, in the CSV too', async () => {
+  const site = await billingSite({ charges: [fixed(138.66)], taxRate: 0.19 });
   const run = await site.draft(JUNE);
   const bill = await site.billOf(run);
   assert.deepEqual(figures(bill), [
@@ -76,8 +77,8 @@ test('138.66 and 19% tax make 165.01, in the CSV too', async (t) => {
   assert.match(csv.body.toString(), /Tax 19%,138.66,GBP,0.19,26.35,0,GBP,165.01/);
 });
 
-test('tax is one line for each rate, on the sum of the lines it covers', async (t) => {
-  const site = await billingSite(t, {
+test('tax is one line for each rate, on the sum of the lines it covers', async () => {
+  const site = await billingSite({
     tariffs: [
       tariff(version([fixed(0.1), fixed(0.1)], { taxRate: 0.05 })),
       { ref: 'water', versions: [version([fixed(10)], { taxRate: 0.2 })] },
@@ -95,8 +96,8 @@ test('tax is one line for each rate, on the sum of the lines it covers', async (
   assert.deepEqual(bill.kinds, ['electric', 'water']);
 });
 
-test("an export meter's use is credited at its own price", async (t) => {
-  const site = await billingSite(t, {
+test("an export meter's use is credited at its own price", async () => {
+  const site = await billingSite({
     tariffs: [
       tariff(version([energy(0.3)])),
       { ref: 'export', versions: [version([energy(-0.1)])] },
@@ -111,8 +112,8 @@ test("an export meter's use is credited at its own price", async (t) => {
   assert.equal((await site.draft(JUNE)).total, 26);
 });
 
-test('a new tariff version holds from its local date', async (t) => {
-  const site = await billingSite(t, {
+test('a new tariff version holds from its local date', async () => {
+  const site = await billingSite({
     timeZone: 'Pacific/Auckland',
     tariffs: [tariff(version([energy(0.2)]), version([energy(0.3)], { from: '2024-06-16' }))],
   });
@@ -126,8 +127,8 @@ test('a new tariff version holds from its local date', async (t) => {
   assert.deepEqual([bill.stays.length, bill.stays[0].used, bill.stays[0].days], [1, 300, 30]);
 });
 
-test('at a change of tenant each pays for, and sees, their own days', async (t) => {
-  const site = await billingSite(t, {
+test('at a change of tenant each pays for, and sees, their own days', async () => {
+  const site = await billingSite({
     meters: [meter('E-1', [stay('ann', '2024-01-01', '2024-06-10'), stay('bob', '2024-06-11')])],
   });
   await site.registers(
@@ -146,10 +147,10 @@ test('at a change of tenant each pays for, and sees, their own days', async (t) 
   assert.equal(run.billCount, 2);
 });
 
-test("tiers, a rider, a fixed charge and tax give the City of Seymour's bill", async (t) => {
+test("tiers, a rider, a fixed charge and tax give the City of Seymour's bill", async () => {
   const tiers = [{ upTo: 250, price: 0.064 }, { upTo: 700, price: 0.049 }, { price: 0.0446 }];
   const charges = [{ type: 'tiered', tiers }, energy(0.085), fixed(7.5)];
-  const bill = await billFor(t, 1200, { charges, taxRate: 0.01 });
+  const bill = await billFor(1200, { charges, taxRate: 0.01 });
   assert.equal(bill.total, 171.55);
   assert.deepEqual(
     bill.lines.slice(0, 3).map((line) => line.description),
@@ -161,20 +162,20 @@ const weekdays = (from, to) => ({ from, to, days: ['mon', 'tue', 'wed', 'thu', '
 const peak = [weekdays('12:00', '18:00')];
 const shoulders = [weekdays('08:30', '12:00'), weekdays('18:00', '21:30')];
 
-async function billForRamp(t, charges) {
-  const site = await billingSite(t, { charges, timeZone: 'America/Los_Angeles' });
+async function billForRamp(charges) {
+  const site = await billingSite({ charges, timeZone: 'America/Los_Angeles' });
   const ramp = Array.from({ length: 96 }, (_, kw) => kw / 4);
   await site.intervals('E-1', '2024-07-10T00:00-07:00', 15, ramp);
   return site.billOf(await site.draft('2024-07'));
 }
 
-test("time of use gives eeco's figures, on the site's clock", async (t) => {
+test("time of use gives eeco's figures, on the site's clock", async () => {
   const bands = [
     { name: 'Peak', price: 0.16299, when: peak },
     { name: 'Shoulder', price: 0.1196, when: shoulders },
     { name: 'Off-peak', price: 0.08981 },
   ];
-  const bill = await billForRamp(t, [{ type: 'timeOfUse', bands }]);
+  const bill = await billForRamp([{ type: 'timeOfUse', bands }]);
   assert.deepEqual(
     bill.lines.map((line) => line.amount),
     [58.19, 49.81, 32.92],
@@ -182,8 +183,8 @@ test("time of use gives eeco's figures, on the site's clock", async (t) => {
   assert.equal(bill.total, 140.92);
 });
 
-test("demand gives eeco's figure, and says when each peak was", async (t) => {
-  const bill = await billForRamp(t, [
+test("demand gives eeco's figure, and says when each peak was", async () => {
+  const bill = await billForRamp([
     { type: 'demand', price: 21.19, when: peak },
     { type: 'demand', price: 5.88, when: shoulders },
     { type: 'demand', price: 21.3 },
@@ -199,10 +200,10 @@ test('the first band wins, and a window crosses midnight and a clock change', as
     { name: 'Sunday', price: 2, when: [{ days: ['sun'] }] },
     { name: 'Day', price: 3 },
   ];
-  const site = await billingSite(t, {
+  const site = await billingSite({
     charges: [{ type: 'timeOfUse', bands }],
     timeZone: 'Europe/London',
-    now: '2024-11-05T00:00Z',
+    api: await testApi(t, { now: '2024-11-05T00:00Z' }),
   });
   await site.intervals('E-1', '2024-10-27T00:00+01:00', 60, Array(25 + 24).fill(1));
   const bill = await site.billOf(await site.draft('2024-10'));
@@ -213,8 +214,8 @@ test('the first band wins, and a window crosses midnight and a clock change', as
   ]);
 });
 
-test("demand is over the meter's own longer interval, in kW, and never an estimate", async (t) => {
-  const site = await billingSite(t, {
+test("demand is over the meter's own longer interval, in kW, and never an estimate", async () => {
+  const site = await billingSite({
     charges: [{ type: 'demand', price: 1 }],
     meters: [meter('E-1', [stay('ann')], { unit: 'Wh' }), meter('E-2', [stay('bob')])],
   });
@@ -225,9 +226,9 @@ test("demand is over the meter's own longer interval, in kW, and never an estima
   assert.deepEqual(figures(await site.billOf(run, 'bob')), [[3, 1, 3]]);
 });
 
-test('part of a month scales the monthly charge, the tiers and demand', async (t) => {
+test('part of a month scales the monthly charge, the tiers and demand', async () => {
   const tiers = [{ upTo: 250, price: 1 }, { price: 2 }];
-  const bill = await billFor(t, 240, {
+  const bill = await billFor(240, {
     charges: [
       fixed(100),
       fixed(2, 'day'),
@@ -245,13 +246,13 @@ test('part of a month scales the monthly charge, the tiers and demand', async (t
   ]);
 });
 
-test('each stay is charged on its own, and part of a day counts as its fraction', async (t) => {
+test('each stay is charged on its own, and part of a day counts as its fraction', async () => {
   const occupancy = [
     stay('ann', '2024-06-01', '2024-06-02T06:00'),
     stay('bob', '2024-06-02T06:00', '2024-06-02T12:10'),
     stay('ann', '2024-06-30T12:00'),
   ];
-  const site = await billingSite(t, {
+  const site = await billingSite({
     charges: [energy(1), fixed(30), fixed(1, 'day')],
     meters: [meter('E-1', occupancy)],
   });

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { after } from 'node:test';
 import { calendarOf, DAY, dayOfDate, MINUTE } from '../../support/calendar.js';
 import { testApi } from '../../testing/testApi.js';
 
@@ -86,13 +87,21 @@ function operatorSteps(operator) {
   };
 }
 
+// Starting a server costs more than most tests, so those of a file share one.
+const closers = [];
+let sharedApi;
+let organisations = 0;
+after(() => Promise.all(closers.map((close) => close())));
+
 /**
- * An organisation on the real API with tenants ann, bob and cat. Unless told otherwise, ann has
- * E-1 from 2024 at 0.25 a kWh, in UTC. `api` puts it on a server that is already there.
+ * A new organisation on the real API, with tenants ann, bob and cat. Unless told otherwise, ann has
+ * E-1 from 2024 at 0.25 a kWh, in UTC. A test that moves the clock brings its own `api`.
  */
-export async function billingSite(t, options = {}) {
-  const { ref = 'harbour', timeZone = 'UTC', now, settings } = options;
-  const api = options.api ?? (await testApi(t, { now, settings }));
+export async function billingSite(options = {}) {
+  const { timeZone = 'UTC' } = options;
+  const ref = `harbour${(organisations += 1)}`;
+  const api =
+    options.api ?? (await (sharedApi ??= testApi({ after: (close) => closers.push(close) })));
   const org = await api.setUp({
     organisation: { ref, name: 'Harbour Estates', currency: 'GBP', ...options.organisation },
     sites: [{ ref: 'north', name: 'North Marina', type: 'marina', timeZone }],
