@@ -1,10 +1,9 @@
 import argon2 from 'argon2';
+import { PASSWORD_LENGTH } from '#rules/password';
 import { inTransaction } from '../db/transactions.js';
 import { invalid, Refusal } from '../support/errors.js';
 import { newSecret } from '../support/ids.js';
 import { PASSWORD_LINK } from './oneTimeCodes.js';
-
-export const PASSWORD_LENGTH = { min: 8, max: 200 };
 
 const ARGON2 = { type: argon2.argon2id, memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 const MOST_WAITING = 200;

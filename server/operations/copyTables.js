@@ -43,7 +43,7 @@ export async function copyTables(batchesOf, trx, tables, onProgress) {
     for await (const rows of batchesOf(`select * ${from}`)) {
       await insertRows(trx, name, rows, onConflict);
       copied += rows.length;
-      onProgress?.(copied);
+      await onProgress?.(copied);
     }
   }
 }

@@ -1,4 +1,4 @@
-import { PASSWORD_LENGTH } from '../passwords.js';
+import { PASSWORD_LENGTH } from '#rules/password';
 import { html } from './html.js';
 import { emailField, page, passwordField, problemNotice } from './layout.js';
 import { withQuery } from './signInPages.js';
