@@ -37,4 +37,16 @@ export const endpoints = {
   bills: '/bills',
   bill: (id) => `/bills/${encodeURIComponent(id)}`,
   billPdf: (id) => `/bills/${encodeURIComponent(id)}/pdf`,
+
+  alarms: '/alarms',
+  acknowledgeAlarms: '/alarms/acknowledge',
+  alarmRules: '/alarm-rules',
+  alarmRule: (id) => `/alarm-rules/${id}`,
+  events: '/events',
+  systemHealth: '/system-health',
+  notices: '/notices',
+  noticesSeen: '/notices/seen',
+  notificationSettings: '/notification-settings',
+  devices: '/devices',
+  crash: '/crash',
 };

@@ -1,0 +1,8 @@
+export const SITE_ICONS = { marina: 'boat', mall: 'storefront', building: 'business' };
+
+/** For a site, and for its buildings and floors. */
+export const PLACE_STATUSES = {
+  ok: { label: 'OK', tone: 'good' },
+  warning: { label: 'Warning', tone: 'warning' },
+  fault: { label: 'Fault', tone: 'danger' },
+};

@@ -1,0 +1,38 @@
+import { isOffline } from '@emc/rules/presence';
+import { isSameDayThere } from '../../entities/meter/presence';
+import { countOf, formatAgo, formatChange, formatDay, formatQuantity } from '../../shared/format';
+
+const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+
+function coverageOf({ counted, missed }) {
+  const meters = countOf(counted, 'electricity meter');
+  if (missed === 0) return `Covers ${counted > 1 ? 'all ' : ''}${meters}`;
+  return `Misses ${missed} of ${meters}`;
+}
+
+/** What the headline card says, which never passes stored figures off as live or as today's. */
+export function headlineWords(place, phoneNow) {
+  const { asOf, clockLead, counts, curve, liveKw, todayKwh, lastWeekKwh, newestReadingAt } = place;
+  const serverNow = phoneNow - clockLead;
+  const isToday = isSameDayThere(asOf, serverNow);
+  const weekday = WEEKDAYS[new Date(curve.date).getUTCDay()];
+  const isUnheard = counts.missed === counts.counted;
+  const pastUse = formatQuantity(lastWeekKwh, 'kWh');
+  const past = isToday
+    ? { name: `Last ${weekday}`, phrase: `last ${weekday}`, time: 'this time' }
+    : { name: 'A week before', phrase: 'a week before', time: 'that time' };
+  return {
+    loadLabel: isOffline(Date.parse(asOf), serverNow) ? 'Last known load' : 'Live load',
+    load: isUnheard ? null : liveKw,
+    age: newestReadingAt ? `Latest reading ${formatAgo(newestReadingAt, serverNow)}` : null,
+    use: `${formatQuantity(todayKwh, 'kWh')} ${isToday ? 'today' : `on ${formatDay(curve.date)}`}`,
+    change: formatChange(todayKwh, lastWeekKwh),
+    comparison:
+      lastWeekKwh === null
+        ? `Nothing from ${past.phrase} to compare with`
+        : `${pastUse} by ${past.time} ${past.phrase}`,
+    dayName: isToday ? 'Today' : formatDay(curve.date),
+    pastName: past.name,
+    coverage: coverageOf(counts),
+  };
+}

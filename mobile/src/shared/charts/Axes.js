@@ -1,0 +1,80 @@
+import { StyleSheet, View } from 'react-native';
+import { formatNumber } from '../format';
+import { space } from '../theme';
+import { Text } from '../ui';
+
+// Axis labels grow with the reader's text size only as far as the plot can make room for them.
+export const LARGEST_AXIS_TEXT = 1.3;
+const CHARACTER_WIDTH = 7.5;
+const LINE_HEIGHT = 16;
+const DEFAULT_TICKS = 5;
+
+function valueLabel(value) {
+  if (Math.abs(value) >= 1e6) return `${formatNumber(value / 1e6, 2)}M`;
+  return Math.abs(value) >= 1e4 ? `${formatNumber(value / 1e3, 1)}k` : formatNumber(value, 6);
+}
+
+const widthOf = (labels, textScale) =>
+  Math.max(...labels.map((label) => label.length)) * CHARACTER_WIDTH * textScale;
+
+export const valueAxisWidth = (grid, textScale) =>
+  widthOf(grid.map(valueLabel), textScale) + space.sm;
+
+function AxisText({ style, palette, children }) {
+  return (
+    <Text
+      variant="caption"
+      color={palette.text}
+      numberOfLines={1}
+      maxFontSizeMultiplier={LARGEST_AXIS_TEXT}
+      style={[styles.label, style]}
+    >
+      {children}
+    </Text>
+  );
+}
+
+export function ValueAxis({ grid, scale, width, textScale, palette }) {
+  return grid.map((value) => (
+    <View key={value} style={[styles.gridRow, { top: scale.y(value) }]}>
+      <View style={{ width, height: 1, backgroundColor: palette.grid }} />
+      <AxisText palette={palette} style={{ right: 0, top: (-LINE_HEIGHT * textScale) / 2 }}>
+        {valueLabel(value)}
+      </AxisText>
+    </View>
+  ));
+}
+
+/** Labels every `every`th index from `first`, or a multiple of that where they would touch. */
+export function IndexAxis({ count, tickAt, every, first = 0, scale, width, textScale, palette }) {
+  const height = LINE_HEIGHT * textScale;
+  if (first >= count) return <View style={{ height }} />;
+  const wanted = every ?? Math.ceil(count / DEFAULT_TICKS);
+  const ticks = (step) =>
+    Array.from({ length: Math.ceil((count - first) / step) }, (_, tick) => {
+      const index = first + tick * step;
+      return { index, label: String(tickAt(index)) };
+    });
+  const labels = ticks(wanted).map((tick) => tick.label);
+  const room = widthOf(labels, textScale) + space.sm;
+  const step = wanted * Math.ceil(room / (wanted * scale.band));
+  const leftOf = (index) => Math.max(-space.md, Math.min(width, scale.x(index) - room / 2));
+  return (
+    <View style={{ height }}>
+      {ticks(step).map(({ index, label }) => (
+        <AxisText
+          key={index}
+          palette={palette}
+          style={{ left: leftOf(index), width: room, textAlign: 'center' }}
+        >
+          {label}
+        </AxisText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gridRow: { position: 'absolute', left: 0, right: 0 },
+  label: { position: 'absolute', lineHeight: LINE_HEIGHT },
+});
