@@ -4,6 +4,7 @@ import { invalid } from '../support/errors.js';
 import { readInputFile } from '../support/readInputFile.js';
 import { applySetup } from './applySetup.js';
 import { listProblems, SetupRefusal } from './setup/problems.js';
+import { MOST_METERS } from './setup/setupSchema.js';
 
 const LARGEST_MB = 20;
 const BYTES_A_RECORD = 50;
@@ -40,7 +41,7 @@ function documentIn(file, { tree, lineAt }) {
     throw invalid(`${file}, line ${line}: this is not valid YAML or JSON. ${error.message}.`);
   }
   try {
-    return tree.toJS();
+    return tree.toJS({ maxAliasCount: MOST_METERS });
   } catch (cause) {
     throw invalid(`${file}: ${cause.message}.`);
   }

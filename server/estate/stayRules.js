@@ -25,7 +25,7 @@ export function clashOn(meter) {
     }
     const previous = meter.stays[index - 1];
     if (previous && stay.startsAt < endOf(previous)) {
-      const message = `Two stays overlap: ${describeStay(previous)}, and ${describeStay(stay)}. End the first before the second starts.`;
+      const message = `Two stays overlap: ${describeStay(previous)}, and ${describeStay(stay)}. End the first before the second starts, or correct its dates in the app.`;
       return { stays: [stay, previous], message };
     }
   }

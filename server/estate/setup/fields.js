@@ -60,7 +60,7 @@ export function choice(values, aliases = {}) {
   const spellings = new Map(Object.entries(aliases));
   for (const value of values) spellings.set(value.toLowerCase(), value);
   return holding(
-    text().transform((value) => spellings.get(`${value}`.toLowerCase()) ?? value),
+    text().transform((value) => spellings.get(value?.toLowerCase?.()) ?? value),
     `be one of ${values.join(', ')}`,
     (value) => values.includes(value),
   );

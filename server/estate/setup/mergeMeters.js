@@ -1,4 +1,5 @@
 import { unitFamily } from '#rules/units';
+import { DEVICES } from '../../mqtt/devices.js';
 import { instantIn } from '../localTime.js';
 import { clashOn } from '../stayRules.js';
 import { requireKeys } from './EstateDraft.js';
@@ -24,6 +25,19 @@ function refuseReinterpreting(meter, given, path) {
       const message = `${meter.serial} already has readings, so its ${key} must stay "${value}". Add it under a new serial instead.`;
       throw problemAt([...path, key], message);
     }
+  }
+}
+
+function refuseWrongUnit({ serial, kind, unit, mqtt }, path) {
+  if (unitFamily(unit) === WRONG_FAMILY[kind]) {
+    throw problemAt([...path, 'unit'], `${kind} meters cannot count in ${unit}.`);
+  }
+  const sent = mqtt && DEVICES[mqtt.device].units(mqtt).register;
+  if (sent && unitFamily(sent) !== unitFamily(unit)) {
+    throw problemAt(
+      [...path, 'mqtt'],
+      `${serial} counts in ${unit}, but its device sends ${sent}.`,
+    );
   }
 }
 
@@ -53,9 +67,7 @@ function mergeMeter(draft, given, path, withReadings) {
   if (draft.update('meters', meter, { ...columns, ...place }).includes('wrapsAt')) {
     draft.recounted.add(meter.id);
   }
-  if (unitFamily(meter.unit) === WRONG_FAMILY[meter.kind]) {
-    throw problemAt([...path, 'unit'], `${meter.kind} meters cannot count in ${meter.unit}.`);
-  }
+  refuseWrongUnit(meter, path);
   checkEach(swaps, [...path, 'swaps'], (swap) => mergeSwap(draft, meter, swap));
   mergeStays(draft, meter, occupancy, path);
 }

@@ -1,6 +1,19 @@
 import { newId } from '../../support/ids.js';
 import { requireKeys } from './EstateDraft.js';
-import { at } from './problems.js';
+import { at, problemAt } from './problems.js';
+
+/** Later bills adjust earlier ones by their amounts, which only works within one currency. */
+async function refuseNewCurrency(trx, stored) {
+  const approved = await trx
+    .selectFrom('billingRuns')
+    .select('id')
+    .where('orgId', '=', stored.id)
+    .where('status', '!=', 'draft')
+    .executeTakeFirst();
+  if (!approved) return;
+  const message = `Bills have been approved in ${stored.currency}, so the currency must stay. Set up a new organisation for another.`;
+  throw problemAt(['organisation', 'currency'], message);
+}
 
 /** Gives its id, and whether it was "created" or "updated" if either. */
 export async function mergeOrganisation(trx, given) {
@@ -21,6 +34,7 @@ export async function mergeOrganisation(trx, given) {
     return { orgId, change: 'created' };
   }
   if (Object.keys(fields).every((key) => fields[key] === stored[key])) return { orgId: stored.id };
+  if (given.currency && given.currency !== stored.currency) await refuseNewCurrency(trx, stored);
   await trx.updateTable('organisations').set(fields).where('id', '=', stored.id).execute();
   return { orgId: stored.id, change: 'updated' };
 }

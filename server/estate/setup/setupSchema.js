@@ -1,5 +1,6 @@
 import { ValidationError } from 'yup';
 import { METER_KINDS, METER_UNITS } from '#rules/units';
+import { DEVICES } from '../../mqtt/devices.js';
 import { mqttSourceSchema } from '../../mqtt/source.js';
 import { isTimeZone } from '../../support/calendar.js';
 import {
@@ -35,8 +36,10 @@ const currencies = new Set(Intl.supportedValuesOf('currency'));
 const organisation = record({
   ref,
   name: text(),
-  currency: holding(text().uppercase(), 'be a currency code such as GBP or EUR', (code) =>
-    currencies.has(code),
+  currency: holding(
+    text().transform((code) => code?.toUpperCase?.() ?? code),
+    'be a currency code such as GBP or EUR',
+    (code) => currencies.has(code),
   ),
   address,
   taxId,
@@ -95,7 +98,9 @@ const meter = record({
   parent: text(100).nullable(),
   direction: choice(['import', 'export']),
   swaps: listOf(swap, 1000),
-  mqtt: mqttSourceSchema.nullable(),
+  mqtt: mqttSourceSchema
+    .shape({ device: choice(Object.keys(DEVICES)).required(missing) })
+    .nullable(),
   occupancy: listOf(stay, 100_000),
 });
 

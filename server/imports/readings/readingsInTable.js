@@ -5,7 +5,7 @@ import { findColumns } from './findColumns.js';
 import { placeInTime } from './placeInTime.js';
 import { readEntries } from './readEntries.js';
 import { gapsBetweenIntervals, gapsBetweenReads, measureIntervals } from './spacing.js';
-import { unitCalled, useOf } from './values.js';
+import { unitCalled, usesOf } from './values.js';
 
 const hasValue = ({ value }) => value !== null;
 
@@ -33,12 +33,13 @@ function asIntervals(table, placed, meter, options) {
   }
   measureIntervals(placed, options);
   const entries = placed.filter(hasValue);
+  const uses = usesOf(entries, options.unit, meter);
   return {
     entries,
-    readings: entries.map(({ start, duration, value }) => ({
+    readings: entries.map(({ start, duration }, index) => ({
       start,
       duration,
-      value: useOf(value, duration, options.unit, meter.unit),
+      value: uses[index],
     })),
     from: entries[0].start,
     to: entries.at(-1).start + entries.at(-1).duration,

@@ -1,5 +1,5 @@
-import Big from 'big.js';
 import { convertUnit, METER_UNITS, unitFamily } from '#rules/units';
+import { MICRO } from '../../metering/amounts.js';
 import { HOUR } from '../../support/calendar.js';
 import { invalid } from '../../support/errors.js';
 import { looksLikeNumber } from '../table/numbers.js';
@@ -33,10 +33,20 @@ export function refuseWrongUnit(meter, { as, unit }) {
   }
 }
 
-/** The use, in `meterUnit`, that a cell's `value` stands for over `duration`. */
-export function useOf(value, duration, unit, meterUnit) {
-  if (!(unit in POWER_UNITS)) return convertUnit(value, unit, meterUnit);
-  const hourly = new Big(convertUnit(value, POWER_UNITS[unit], meterUnit));
-  // A quarter of a value often ends in half a millionth. Rounding all of those up would add up.
-  return hourly.times(duration).div(HOUR).round(6, Big.roundHalfEven).toNumber();
+/** The use of each of `intervals`, in time order, in the meter's unit. */
+export function usesOf(intervals, unit, meter) {
+  if (!(unit in POWER_UNITS)) {
+    return intervals.map(({ value }) => convertUnit(value, unit, meter.unit));
+  }
+  // Use is kept in millionths, and a quarter of a watt-hour figure is finer than that. What rounding
+  // leaves over is carried through the day, so that it cannot add up over a month.
+  let [day, carried] = [null, 0];
+  return intervals.map(({ start, duration, value }) => {
+    const today = meter.site.calendar.dayOf(start);
+    if (today !== day) [day, carried] = [today, 0];
+    const hourly = convertUnit(value, POWER_UNITS[unit], meter.unit);
+    const exact = (hourly * MICRO * duration) / HOUR + carried;
+    carried = exact - Math.round(exact);
+    return Math.round(exact) / MICRO + 0;
+  });
 }
