@@ -103,10 +103,10 @@ class LiveBoard {
     let held = this.#sites.get(site.id);
     if (held?.frame !== frame || held.readings.isAheadOf(revisions)) {
       const days = [frame.day, frame.pastDay, ...this.#home.daysIn(site.calendar)];
-      held = { frame, readings: new SiteReadings(site, days) };
+      held = { frame, readings: new SiteReadings(this.#platform.db, site, days) };
       this.#sites.set(site.id, held);
     }
-    const changed = await held.readings.catchUp(this.#platform.db, this.#estate, revisions);
+    const changed = await held.readings.catchUp(revisions);
     if (changed || !isCurrent(held.tally, now)) held.tally = tallySite(held.readings, frame, now);
     return held.tally;
   }

@@ -5,27 +5,23 @@ import { dateOfDay, HOUR, SLOT } from '../support/calendar.js';
 // Among hundreds of meters one is always estimating, so a total is marked only past this part.
 const NOTABLY_ESTIMATED = 0.1;
 
-/** The summed use of some of a site's meters, for each day held and each slot of it. */
-export function loadOf({ calendar }, useByDay, meters) {
-  const days = [];
-  for (const [day, uses] of useByDay) {
-    const count = calendar.slotsIn(day);
-    const total = new Float64Array(count);
-    const estimated = new Float64Array(count);
-    const flags = new Uint8Array(count);
-    for (const meter of meters) {
-      if (!uses.has(meter)) continue;
-      const { values, slotFlags } = uses.get(meter);
-      for (let slot = 0; slot < count; slot += 1) {
-        total[slot] += values[slot];
-        flags[slot] |= slotFlags[slot];
-        if (slotFlags[slot] & ESTIMATED) estimated[slot] += values[slot];
-      }
+/** The summed use of some of a site's meters in each slot of one day. */
+export function loadOf({ calendar }, day, uses, meters) {
+  const count = calendar.slotsIn(day);
+  const total = new Float64Array(count);
+  const estimated = new Float64Array(count);
+  const flags = new Uint8Array(count);
+  for (const meter of meters) {
+    if (!uses.has(meter)) continue;
+    const { values, slotFlags } = uses.get(meter);
+    for (let slot = 0; slot < count; slot += 1) {
+      total[slot] += values[slot];
+      flags[slot] |= slotFlags[slot];
+      if (slotFlags[slot] & ESTIMATED) estimated[slot] += values[slot];
     }
-    const start = calendar.startOfDay(day);
-    days.push({ start, end: start + count * SLOT, total, estimated, flags });
   }
-  return days;
+  const start = calendar.startOfDay(day);
+  return { start, end: start + count * SLOT, total, estimated, flags };
 }
 
 /** Mean kW in the slot that starts at `instant`, over the days of any number of sites. */

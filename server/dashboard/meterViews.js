@@ -12,7 +12,14 @@ const localTime = ({ site }, at) => (at == null ? null : site.calendar.isoAt(at)
 function identityOf(meter, stay, now) {
   const { id, serial, name, kind, unit, direction, x, y, site, floor } = meter;
   return {
-    ...{ id, serial, name, kind, unit, direction, x, y },
+    id,
+    serial,
+    name,
+    kind,
+    unit,
+    direction,
+    x,
+    y,
     liveUnit: liveUnit(unit),
     siteId: site.id,
     siteName: site.name,
@@ -35,7 +42,6 @@ function identityOf(meter, stay, now) {
 
 export function operatorView({ meter, state, status, concern, liveValue, todayUse, share }, now) {
   return {
-    ...identityOf(meter, stayAt(meter, now), now),
     status,
     liveValue,
     todayUse,
@@ -47,6 +53,7 @@ export function operatorView({ meter, state, status, concern, liveValue, todayUs
       todayKwh: share.today / MICRO,
     },
     subMeters: meter.children.length,
+    ...identityOf(meter, stayAt(meter, now), now),
   };
 }
 
@@ -136,7 +143,9 @@ export function meterDetail(snapshot, actor, meterId, now) {
   const { state } = entry;
   return {
     ...common,
-    ...{ multiplier, wrapsAt, gateway },
+    multiplier,
+    wrapsAt,
+    gateway,
     parent: parent && { id: parent.id, name: parent.name },
     register: state?.register ?? null,
     registerAt: localTime(meter, state?.registerAt),

@@ -71,9 +71,9 @@ export function sumOfSites(tallies) {
 
 /** The figures that every level of the dashboard has. */
 export const figuresOf = ({ live, today, lastWeek, counts }) => ({
-  ...placeHealth(counts),
   liveKw: live / MICRO,
   todayKwh: today / MICRO,
   lastWeekKwh: lastWeek === null ? null : lastWeek / MICRO,
   counts,
+  ...placeHealth(counts),
 });

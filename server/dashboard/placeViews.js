@@ -20,7 +20,7 @@ const metersOfBuilding = (building) => building.floors.flatMap((floor) => floor.
 const figuresOfMeters = (tally, meters) => figuresOf(sumOfMeters(entriesOf(tally, meters)));
 
 function overviewOfMeters(tally, meters, now) {
-  const load = loadOf(tally.site, tally.useByDay, meters);
+  const load = [...tally.days].map(([day, { uses }]) => loadOf(tally.site, day, uses, meters));
   return overview(sumOfMeters(entriesOf(tally, meters)), load, tally.frame, now);
 }
 
@@ -45,15 +45,15 @@ export function dashboardView({ tallies, frame }, now) {
   return {
     ...overview(sumOfSites(all), load, frame, now),
     sites: all
-      .map(({ site, sums }) => ({ ...siteRecord(site), ...figuresOf(sums) }))
+      .map(({ site, figures }) => Object.assign(siteRecord(site), figures))
       .sort(worstPlaceFirst),
   };
 }
 
 export const siteList = ({ tallies }, now) =>
-  [...tallies.values()].map(({ site, sums }) => ({
+  [...tallies.values()].map(({ site, figures }) => ({
     ...siteRecord(site),
-    status: figuresOf(sums).status,
+    status: figures.status,
     timeZone: site.timeZone,
     today: site.calendar.dateAt(now),
     meterCount: site.meters.length,

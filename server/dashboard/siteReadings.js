@@ -1,19 +1,28 @@
 import { loadOpenAlarms } from '../alarms/openAlarms.js';
-import { forEachDay } from '../metering/meterDays.js';
-import { loadStates } from '../metering/meterStates.js';
+import { unpackSlots } from '../metering/slots.js';
+import { isConsumption } from '../metering/totals.js';
 import { groupBy } from '../support/collections.js';
+import { changedMetersQuery, slotsKey } from './changedMeters.js';
+import { loadOf } from './loadCurve.js';
+import { ownUseOf } from './ownUse.js';
 
 /** What the live figures need of one site, kept in memory and brought up to date meter by meter. */
 export class SiteReadings {
   states = new Map();
   alarms = new Map();
+  /** By site-local day: each meter's stored `rows`, and the `uses` and `load` that follow. */
+  days = new Map();
+  #db;
+  #changedSince;
   #readingsRevision = -1;
   #alarmsRevision = -1;
 
-  /** `days` are the site-local days to hold. */
-  constructor(site, days) {
+  constructor(db, site, days) {
+    this.#db = db;
     this.site = site;
-    this.rowsByDay = new Map(days.map((day) => [day, new Map()]));
+    this.counted = site.meters.filter(isConsumption);
+    for (const day of days) this.days.set(day, { rows: new Map() });
+    this.#changedSince = changedMetersQuery(db, site.id, [...this.days.keys()]);
   }
 
   /** Whether it holds more than the database does, as after a restore. */
@@ -22,38 +31,46 @@ export class SiteReadings {
   }
 
   /** Gives true if anything changed. The revisions must have been read before this call. */
-  async catchUp(db, estate, { readingsRevision, alarmsRevision }) {
+  async catchUp({ readingsRevision, alarmsRevision }) {
     const newReadings = readingsRevision !== this.#readingsRevision;
     const newAlarms = alarmsRevision !== this.#alarmsRevision;
-    if (newReadings) await this.#reloadChangedMeters(db, estate);
-    if (newAlarms) await this.#reloadAlarms(db);
+    if (newReadings) await this.#reloadChangedMeters();
+    if (newAlarms) await this.#reloadAlarms();
     this.#readingsRevision = readingsRevision;
     this.#alarmsRevision = alarmsRevision;
     return newReadings || newAlarms;
   }
 
-  async #reloadChangedMeters(db, estate) {
-    const states = await loadStates(db, {
-      siteId: this.site.id,
-      afterRevision: this.#readingsRevision,
-    });
-    const meters = [];
-    for (const [meterId, state] of states) {
-      this.states.set(meterId, state);
-      // One added since the estate was read comes in with the next estate.
-      if (estate.meters.has(meterId)) meters.push(estate.meters.get(meterId));
-    }
-    for (const [day, rows] of this.rowsByDay) {
-      for (const meter of meters) rows.delete(meter.id);
-      const range = { firstDay: day, endDay: day + 1, withSlots: true };
-      await forEachDay(db, meters, range, (row) => rows.set(row.meterId, row));
+  async #reloadChangedMeters() {
+    const changed = await this.#changedSince(this.#readingsRevision);
+    for (const state of changed) this.states.set(state.meterId, state);
+    for (const [day, { rows, uses }] of this.days) {
+      if (!takeSlots(rows, changed, slotsKey(day)) && uses) continue;
+      const fresh = ownUseOf(this.counted, rows);
+      const load = loadOf(this.site, day, fresh, this.counted);
+      this.days.set(day, { rows, uses: fresh, load });
     }
   }
 
-  async #reloadAlarms(db) {
-    const open = await loadOpenAlarms(db, { siteId: this.site.id });
+  async #reloadAlarms() {
+    const open = await loadOpenAlarms(this.#db, { siteId: this.site.id });
     // An outage is the same fact as being offline, which the meter's own state tells.
     const ofRules = open.filter((alarm) => alarm.kind !== 'outage');
     this.alarms = groupBy(ofRules, (alarm) => alarm.meterId);
   }
+}
+
+/** Moves one day's slots from the states into `rows`. False where none differed, as is usual for last week. */
+function takeSlots(rows, states, key) {
+  let differed = false;
+  for (const state of states) {
+    const slots = state[key];
+    const held = rows.get(state.meterId);
+    state[key] = null;
+    if (slots === null ? !held : held?.slots.equals(slots)) continue;
+    differed = true;
+    if (slots === null) rows.delete(state.meterId);
+    else rows.set(state.meterId, unpackSlots({ slots }));
+  }
+  return differed;
 }

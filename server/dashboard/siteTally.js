@@ -1,30 +1,28 @@
 import { isOffline, OFFLINE_AFTER_MS } from '#rules/presence';
 import { MICRO, toMicro } from '../metering/amounts.js';
 import { liveValueOf } from '../metering/meterStates.js';
-import { isConsumption, ownShares, upstreamOf } from '../metering/totals.js';
+import { ownShares, upstreamOf } from '../metering/totals.js';
 import { MINUTE } from '../support/calendar.js';
 import { meterHealth } from './health.js';
-import { loadOf } from './loadCurve.js';
-import { ownUseOf, useInFirst } from './ownUse.js';
-import { sumOfMeters } from './placeSums.js';
+import { useInFirst } from './ownUse.js';
+import { figuresOf, sumOfMeters } from './placeSums.js';
 
 const NO_ALARMS = [];
 
 /** When the figures next change with no new reading: something goes stale, or the minute turns. */
 function nextChange(states, now) {
   let next = now - (now % MINUTE) + MINUTE;
+  const staleFrom = (at) => (isOffline(at, now) ? Infinity : at + OFFLINE_AFTER_MS + 1);
   for (const { lastSeenAt, powerAt, rateAt } of states.values()) {
-    for (const at of [lastSeenAt, powerAt, rateAt]) {
-      if (!isOffline(at, now)) next = Math.min(next, at + OFFLINE_AFTER_MS + 1);
-    }
+    next = Math.min(next, staleFrom(lastSeenAt), staleFrom(powerAt), staleFrom(rateAt));
   }
   return next;
 }
 
-function entryOf(meter, { states, alarms: alarmsByMeter, rowsByDay }, frame, now) {
+function entryOf(meter, { states, alarms: alarmsByMeter, days }, frame, now) {
   const state = states.get(meter.id);
   const alarms = alarmsByMeter.get(meter.id) ?? NO_ALARMS;
-  const today = rowsByDay.get(frame.day).get(meter.id);
+  const today = days.get(frame.day).rows.get(meter.id);
   const { status, concern } = meterHealth(state, alarms, now);
   return {
     meter,
@@ -33,7 +31,7 @@ function entryOf(meter, { states, alarms: alarmsByMeter, rowsByDay }, frame, now
     status,
     concern,
     liveValue: liveValueOf(meter, state, now),
-    todayUse: today ? Math.round(today.total * meter.multiplier) / MICRO : null,
+    todayUse: today ? Math.round(useInFirst(today) * meter.multiplier) / MICRO : null,
     share: null,
   };
 }
@@ -43,19 +41,17 @@ function entryOf(meter, { states, alarms: alarmsByMeter, rowsByDay }, frame, now
  * the totals above it, in whole millionths, so that every level is exactly the sum of the next.
  */
 export function tallySite(readings, frame, now) {
-  const { site } = readings;
+  const { site, counted } = readings;
+  const days = new Map(readings.days);
   const entries = new Map();
   for (const meter of site.meters) entries.set(meter, entryOf(meter, readings, frame, now));
 
-  const counted = site.meters.filter(isConsumption);
-  const useByDay = new Map();
-  for (const [day, rows] of readings.rowsByDay) useByDay.set(day, ownUseOf(counted, rows));
   const live = ownShares(counted, (meter) => entries.get(meter).liveValue);
 
   for (const meter of counted) {
     const entry = entries.get(meter);
-    const today = useByDay.get(frame.day).get(meter);
-    const past = useByDay.get(frame.pastDay).get(meter);
+    const today = days.get(frame.day).uses.get(meter);
+    const past = days.get(frame.pastDay).uses.get(meter);
     // A meter that reports every quarter hour is compared up to its last report, not up to now.
     const measuredAt = entry.state?.rateAt;
     const knownUntil = isOffline(measuredAt, now) ? now : Math.min(measuredAt, now);
@@ -68,13 +64,15 @@ export function tallySite(readings, frame, now) {
     };
   }
 
+  const sums = sumOfMeters([...entries.values()]);
   return {
     site,
     frame,
     entries,
-    useByDay,
-    sums: sumOfMeters([...entries.values()]),
-    load: loadOf(site, useByDay, counted),
+    days,
+    sums,
+    figures: figuresOf(sums),
+    load: [...days.values()].map((day) => day.load),
     madeAt: now,
     expiresAt: nextChange(readings.states, now),
   };
