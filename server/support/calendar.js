@@ -8,7 +8,11 @@ export const DAY = 24 * HOUR;
 export const SLOT = 15 * MINUTE;
 
 export const dayOfDate = (isoDate) => Date.parse(`${isoDate}T00:00:00Z`) / DAY;
-export const dateOfDay = (day) => new Date(day * DAY).toISOString().slice(0, 10);
+const dates = new LRUCache({
+  max: 4000,
+  memoMethod: (day) => new Date(day * DAY).toISOString().slice(0, 10),
+});
+export const dateOfDay = (day) => dates.memo(day);
 export const periodOfDay = (day) => dateOfDay(day).slice(0, 7);
 /** 1 is Monday, 7 is Sunday. */
 export const weekdayOfDay = (day) => ((((day + 3) % 7) + 7) % 7) + 1;
@@ -34,7 +38,8 @@ export function isTimeZone(name) {
   }
 }
 
-const twoDigits = (number) => String(number).padStart(2, '0');
+const twoDigits = (number) => (number < 10 ? `0${number}` : `${number}`);
+const asClock = (minutes) => `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
 
 /** One zone's calendar. Temporal costs about 15 µs a call, so each day's start is worked out once. */
 class ZoneCalendar {
@@ -91,16 +96,17 @@ class ZoneCalendar {
 
   /** "HH:MM" on a wall clock. */
   clockAt(instant) {
-    const minute = this.clockMinuteAt(instant);
-    return `${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`;
+    return asClock(this.clockMinuteAt(instant));
   }
 
   /** ISO 8601 with the local offset, so its first 16 characters are the site's own label. */
   isoAt(instant) {
     const offset = this.offsetAt(instant);
-    const minutes = Math.abs(offset) / MINUTE;
-    const suffix = `${offset < 0 ? '-' : '+'}${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
-    return new Date(instant + offset).toISOString().slice(0, 19) + suffix;
+    const day = Math.floor((instant + offset) / DAY);
+    const second = Math.floor((instant + offset - day * DAY) / 1000);
+    const time = `${asClock(Math.floor(second / 60))}:${twoDigits(second % 60)}`;
+    const zone = `${offset < 0 ? '-' : '+'}${asClock(Math.trunc(Math.abs(offset) / MINUTE))}`;
+    return `${dateOfDay(day)}T${time}${zone}`;
   }
 }
 
