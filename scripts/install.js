@@ -1,0 +1,3 @@
+import { installIfNeeded } from './support.js';
+
+installIfNeeded();
