@@ -5,14 +5,17 @@ import { JUMP_RATIO, reaches } from './thresholds.js';
 // A load that switches on and off is also far above its standby, but does so again and again.
 const MOST_BURSTS = 3;
 
-function highestSlot(days) {
+function rangeOf(days) {
+  let lowest = Infinity;
   let highest = 0;
   for (const { values } of days) {
     for (let slot = 0; slot < values.length; slot += 1) {
-      if (values[slot] > highest) highest = values[slot];
+      const value = values[slot];
+      if (value > highest) highest = value;
+      if (value < lowest && value > 0) lowest = value;
     }
   }
-  return highest;
+  return { lowest, highest };
 }
 
 /** The slots of at least `floor`, and the highest of the rest. Null if they come in many bursts. */
@@ -59,8 +62,10 @@ function topCluster(days, highest) {
  */
 export function findJump({ meter, days }, usual) {
   if (!reaches('jump', meter, totalOfDays(days))) return null;
-  const highest = highestSlot(days);
+  const { lowest, highest } = rangeOf(days);
   const isImpossible = reaches('impossibleInAnHour', meter, highest * (HOUR / SLOT));
+  const isOrdinary = highest < JUMP_RATIO * Math.min(lowest, usual || Infinity);
+  if (isOrdinary && !isImpossible) return null;
   const cluster = topCluster(days, highest);
   if (!cluster) return isImpossible ? { amount: totalOfDays(days), at: null } : null;
 

@@ -9,7 +9,8 @@ export const LARGE_PRICE_SHARE = 0.25;
 export const LEAST_MONEY = 10;
 export const JUMP_RATIO = 20;
 export const SUB_METERS_OVER = 0.02;
-export const SUB_METERS_UNDER = 0.1;
+// A parent also feeds common areas and losses.
+export const SUB_METERS_UNDER = 0.25;
 
 const AMOUNTS = {
   noticeable: { kWh: 1, m3: 0.1 },
