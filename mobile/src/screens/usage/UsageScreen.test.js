@@ -1,0 +1,30 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { publishRun, seedSmallMarina } from '../../../../server/testing/smallMarina.cjs';
+import { openTab, renderSignedIn, useStandIn } from '../../../testing';
+
+const standIn = useStandIn();
+
+beforeAll(async () => publishRun(standIn, (await seedSmallMarina(standIn)).run));
+
+test('acceptance 4: tenant scoping', async () => {
+  await renderSignedIn(standIn, { tenant: 'chandlery' });
+  await screen.findByText('378 kWh');
+  expect(screen.getByText('Chandlery power')).toBeOnTheScreen();
+  expect(screen.getByText('252 kWh by this point in February 2026.')).toBeOnTheScreen();
+  expect(screen.queryByText(/Cafe/)).toBeNull();
+
+  await openTab('Bills');
+  await screen.findByText('£168.00');
+  expect(screen.getAllByText('February 2026')).toHaveLength(1);
+});
+
+test('acceptance 9: compare units', async () => {
+  await renderSignedIn(standIn, 'operator');
+  await openTab('Compare');
+  for (const name of ['Cafe kitchen', 'Cafe water']) {
+    fireEvent.press(await screen.findByRole('button', { name: 'Add a meter' }));
+    fireEvent.press(await screen.findByText(name));
+  }
+  await screen.findByText('Units differ.');
+  expect(screen.queryByTestId('chart-plot')).toBeNull();
+});
