@@ -75,7 +75,8 @@ test('a silent sub-meter is missed only where its parent does not cover it', asy
     meters: [{ serial: 'M' }, { serial: 'Shop', parent: 'M', floor: 'First' }],
   });
   await send(untilNoon('M', 3));
-  assert.equal((await read()).counts.missed, 0);
+  const { missed, covered } = (await read()).counts;
+  assert.deepEqual([missed, covered], [0, 1]);
   assert.equal((await read(`/floors/${(await org.meter('Shop')).floorId}`)).counts.missed, 1);
 });
 

@@ -19,6 +19,7 @@ const emptySums = () => ({
     attention: 0,
     counted: 0,
     missed: 0,
+    covered: 0,
   },
 });
 
@@ -49,7 +50,7 @@ export function sumOfMeters(entries) {
     addShare(sums, share);
     counts.counted += 1;
     // A silent meter is not missed while one upstream of it, in the same place, measures its load.
-    counts.missed += Number(share.live === null && !members.has(share.coveredBy));
+    if (share.live === null) counts[members.has(share.coveredBy) ? 'covered' : 'missed'] += 1;
   }
   const concerning = entries.filter((entry) => entry.concern);
   counts.meters = entries.length;

@@ -56,7 +56,6 @@ export const siteList = ({ tallies }, now) =>
     status: figures.status,
     timeZone: site.timeZone,
     today: site.calendar.dateAt(now),
-    meterCount: site.meters.length,
   }));
 
 export function siteView({ tallies }, id, now) {

@@ -103,6 +103,7 @@ const figures = {
     attention: integer,
     counted: described(integer, 'Meters of electricity drawn, which make up the figures'),
     missed: described(integer, 'Those of them whose load liveKw lacks'),
+    covered: described(integer, 'Those that are silent, but measured by a meter upstream'),
   }),
 };
 
@@ -132,7 +133,6 @@ export const sitePage = pageOf(
     status: figures.status,
     timeZone: text,
     today: text,
-    meterCount: integer,
   }),
 );
 export const dashboard = object({ ...overview, sites: listOf(siteFields) });

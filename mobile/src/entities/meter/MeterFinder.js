@@ -1,10 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { countOf } from '../../shared/format';
 import { ListScreen, SearchField, Text } from '../../shared/ui';
+import { useSettled } from '../../shared/ui/useSettled';
 import { MeterRow } from './MeterRow';
 import { useMeters } from './queries';
-
-const TYPING_PAUSE_MS = 200;
 
 const NO_METERS = { icon: 'speedometer-outline', title: 'No meters yet.' };
 const NO_MATCH = {
@@ -12,15 +11,6 @@ const NO_MATCH = {
   title: 'No meter matches.',
   message: 'Try part of its name, its serial or its tenant.',
 };
-
-function useSettled(text) {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
-}
 
 /** A page that searches the meters that pass `filters`. */
 export function MeterFinder({ filters, empty = NO_METERS, autoFocus, onPick }) {

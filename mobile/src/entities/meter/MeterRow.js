@@ -1,32 +1,22 @@
 import { formatQuantity } from '../../shared/format';
-import { ListRow, StatusPill, Text } from '../../shared/ui';
-import { describeConcern } from './concerns';
+import { FigureRow } from '../../shared/ui/FigureRow';
+import { describeStatus } from './concerns';
 import { kindOf } from './meterKinds';
-import { statusLook, usePresentMeter } from './presence';
+import { usePresentMeter } from './presence';
 
-const serialUnlessNamed = ({ name, serial }) => name !== serial && serial;
+export const serialUnlessNamed = ({ name, serial }) => name !== serial && serial;
 
-export function MeterRow({ meter: fetched, subtitle, onPress, children }) {
+export function MeterRow({ meter: fetched, subtitle, ...row }) {
   const meter = usePresentMeter(fetched);
-  const { icon, tone } = kindOf(meter);
-  const status = statusLook(meter);
-  const concern = describeConcern(meter);
   return (
-    <ListRow
-      icon={icon}
-      tone={tone}
+    <FigureRow
+      testID="meter-row"
+      icon={kindOf(meter).icon}
       title={meter.name}
       subtitle={subtitle ?? [serialUnlessNamed(meter), meter.tenantName, meter.siteName]}
-      value={meter.liveValue === null ? null : formatQuantity(meter.liveValue, meter.liveUnit)}
-      right={<StatusPill tone={status.tone} label={status.label} />}
-      onPress={onPress}
-    >
-      {concern && (
-        <Text variant="secondary" tone={concern.tone}>
-          {concern.text}
-        </Text>
-      )}
-      {children}
-    </ListRow>
+      status={describeStatus(meter)}
+      figure={meter.liveValue !== null && formatQuantity(meter.liveValue, meter.liveUnit)}
+      {...row}
+    />
   );
 }

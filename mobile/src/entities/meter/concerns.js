@@ -1,4 +1,7 @@
 import { formatAgo, formatDuration } from '../../shared/format';
+import { statusLook } from './presence';
+
+const NO_BREAK = '\u00a0';
 
 const LOOKS = {
   critical: { tone: 'danger', icon: 'notifications' },
@@ -12,12 +15,14 @@ const LOOKS = {
 /** By the kind of concern, which for an alarm is its severity. */
 export const concernLook = (kind) => LOOKS[kind];
 
-function wordsFor({ concern: { kind, since, acknowledged }, reason, serverNow }) {
+function wordsFor({ concern: { kind, since, acknowledged }, reason, status, serverNow }) {
   if (kind === 'unheard') return reason;
   if (kind === 'silent') return `Offline for ${formatDuration(serverNow - Date.parse(since))}`;
-  return `${reason} • ${acknowledged ? 'acknowledged' : formatAgo(since, serverNow)}`;
+  if (status === 'offline') return `${reason} • offline`;
+  const age = formatAgo(since, serverNow).replaceAll(' ', NO_BREAK);
+  return `${reason} •${NO_BREAK}${acknowledged ? 'acknowledged' : age}`;
 }
 
-/** What is wrong with a present meter and since when, or null. */
-export const describeConcern = (meter) =>
-  meter.concern ? { ...LOOKS[meter.concern.kind], text: wordsFor(meter) } : null;
+/** A present meter's `{tone, icon, label}`: what is wrong and since when, or else its status. */
+export const describeStatus = (meter) =>
+  meter.concern ? { ...LOOKS[meter.concern.kind], label: wordsFor(meter) } : statusLook(meter);

@@ -2,18 +2,25 @@ import { View } from 'react-native';
 import { kindOf } from '../../entities/meter/meterKinds';
 import { statusLook } from '../../entities/meter/presence';
 import { themedStyles, TOUCH_TARGET, useTheme } from '../../shared/theme';
+import { light } from '../../shared/theme/palettes';
 import { Icon, Touchable } from '../../shared/ui';
 
-const MARK = 26;
+const MARK = 28;
 
 /** A healthy pin shows its kind and any other its trouble, so status is never colour alone. */
 export function PinMark({ status, icon }) {
   const styles = useStyles();
   const { tones, colors } = useTheme();
   const look = statusLook({ status });
+  // The solid amber is too near the solid red, so an offline pin is bright, with a dark icon.
+  const isBright = look.tone === 'warning';
   return (
-    <View style={[styles.mark, { backgroundColor: tones[look.tone].solid }]}>
-      <Icon name={status === 'online' ? icon : look.icon} size={13} color={colors.onSolid} />
+    <View style={[styles.mark, { backgroundColor: tones[look.tone][isBright ? 'mark' : 'solid'] }]}>
+      <Icon
+        name={status === 'online' ? icon : look.icon}
+        size={14}
+        color={isBright ? light.colors.text : colors.onSolid}
+      />
     </View>
   );
 }

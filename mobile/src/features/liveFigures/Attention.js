@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeConcern } from '../../entities/meter/concerns';
+import { describeStatus } from '../../entities/meter/concerns';
 import { usePresentMeter } from '../../entities/meter/presence';
 import { formatNumber } from '../../shared/format';
 import { space } from '../../shared/theme';
@@ -8,9 +8,13 @@ import { Card, Divider, Icon, IconBadge, Section, Text, Touchable } from '../../
 
 function AttentionRow({ meter: fetched, whereIs, onPress }) {
   const meter = usePresentMeter(fetched);
-  const { icon, tone, text } = describeConcern(meter);
+  const { icon, tone, label } = describeStatus(meter);
   return (
-    <Touchable style={styles.row} onPress={onPress}>
+    <Touchable
+      aria-label={[meter.name, whereIs(meter), label].join(', ')}
+      style={styles.row}
+      onPress={onPress}
+    >
       <IconBadge icon={icon} tone={tone} size={36} />
       <View style={styles.words}>
         <Text variant="label" numberOfLines={2}>
@@ -18,7 +22,7 @@ function AttentionRow({ meter: fetched, whereIs, onPress }) {
           <Text variant="secondary"> • {whereIs(meter)}</Text>
         </Text>
         <Text variant="secondary" tone={tone} numberOfLines={2}>
-          {text}
+          {label}
         </Text>
       </View>
       <Icon name="chevron-forward" />

@@ -13,10 +13,13 @@ function shareInWords({ share, subMeters }) {
 
 /** Says why a meter's own reading is not what it adds to the floor, where the two differ. */
 export function FloorMeterRow({ meter, onPress }) {
-  const today = meter.todayUse !== null && `${formatQuantity(meter.todayUse, meter.unit)} today`;
-  const subtitle = [meter.tenantName, !meter.share && kindOf(meter).label, today];
   return (
-    <MeterRow meter={meter} subtitle={subtitle} onPress={onPress}>
+    <MeterRow
+      meter={meter}
+      subtitle={[meter.tenantName, !meter.share && kindOf(meter).label]}
+      lesser={meter.todayUse !== null && formatQuantity(meter.todayUse, meter.unit)}
+      onPress={onPress}
+    >
       {meter.share && meter.subMeters > 0 && <Text variant="caption">{shareInWords(meter)}</Text>}
     </MeterRow>
   );

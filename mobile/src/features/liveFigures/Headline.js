@@ -10,14 +10,13 @@ function Ink(props) {
   return <Text color={useTheme().colors.onSolid} {...props} />;
 }
 
-function Change({ change }) {
+function Change({ icon, label }) {
   const styles = useStyles();
   const { onSolid } = useTheme().colors;
-  const icon = { '+': 'arrow-up', '-': 'arrow-down' }[change[0]];
   return (
     <Row gap={2} style={styles.change}>
       {icon && <Icon name={icon} size={14} color={onSolid} />}
-      <Ink variant="label">{change}</Ink>
+      <Ink variant="label">{label}</Ink>
     </Row>
   );
 }
@@ -49,7 +48,7 @@ export function Headline({ place }) {
       <View accessible>
         <Row wrap style={styles.wrapping}>
           <Ink variant="strong">{words.use}</Ink>
-          {words.change && <Change change={words.change} />}
+          {words.change && <Change {...words.change} />}
         </Row>
         <Ink variant="secondary">{words.comparison}</Ink>
       </View>

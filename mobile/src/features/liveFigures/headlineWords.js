@@ -1,13 +1,29 @@
 import { isOffline } from '@emc/rules/presence';
 import { isSameDayThere } from '../../entities/meter/presence';
-import { countOf, formatAgo, formatChange, formatDay, formatQuantity } from '../../shared/format';
+import {
+  countOf,
+  formatAgo,
+  formatChange,
+  formatDay,
+  formatNumber,
+  formatQuantity,
+} from '../../shared/format';
 
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 
-function coverageOf({ counted, missed }) {
+function coverageOf({ counted, missed, covered }) {
   const meters = countOf(counted, 'electricity meter');
-  if (missed === 0) return `Covers ${counted > 1 ? 'all ' : ''}${meters}`;
-  return `Misses ${missed} of ${meters}`;
+  if (missed > 0) return `Misses ${formatNumber(missed)} of ${meters}`;
+  if (covered > 0) return `Misses no load: ${countOf(covered, 'silent meter')} measured upstream`;
+  return `Covers ${counted > 1 ? 'all ' : ''}${meters}`;
+}
+
+function changeOf(today, lastWeek) {
+  const change = lastWeek > 0 && formatChange(today, lastWeek);
+  if (!change) return null;
+  if (change.startsWith('+')) return { icon: 'arrow-up', label: `${change.slice(1)} more` };
+  if (change.startsWith('-')) return { icon: 'arrow-down', label: `${change.slice(1)} less` };
+  return { label: 'About the same' };
 }
 
 /** What the headline card says, which never passes stored figures off as live or as today's. */
@@ -19,14 +35,14 @@ export function headlineWords(place, phoneNow) {
   const isUnheard = counts.missed === counts.counted;
   const pastUse = formatQuantity(lastWeekKwh, 'kWh');
   const past = isToday
-    ? { name: `Last ${weekday}`, phrase: `last ${weekday}`, time: 'this time' }
-    : { name: 'A week before', phrase: 'a week before', time: 'that time' };
+    ? { name: 'Last week', phrase: `last ${weekday}`, time: 'this time' }
+    : { name: 'Week before', phrase: 'a week before', time: 'that time' };
   return {
     loadLabel: isOffline(Date.parse(asOf), serverNow) ? 'Last known load' : 'Live load',
     load: isUnheard ? null : liveKw,
     age: newestReadingAt ? `Latest reading ${formatAgo(newestReadingAt, serverNow)}` : null,
     use: `${formatQuantity(todayKwh, 'kWh')} ${isToday ? 'today' : `on ${formatDay(curve.date)}`}`,
-    change: formatChange(todayKwh, lastWeekKwh),
+    change: changeOf(todayKwh, lastWeekKwh),
     comparison:
       lastWeekKwh === null
         ? `Nothing from ${past.phrase} to compare with`

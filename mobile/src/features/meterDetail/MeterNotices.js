@@ -8,7 +8,7 @@ function silenceOf({ lastSeen, serverNow, gateway }) {
   }
   return {
     title: `No reading for ${formatDuration(serverNow - Date.parse(lastSeen))}`,
-    message: `Check its power and its link to ${gateway ? `gateway ${gateway}` : 'the server'}.`,
+    message: `Check its power and its connection${gateway ? ` to ${gateway}` : ''}.`,
   };
 }
 

@@ -46,7 +46,7 @@ function Device({ fetched, activity, navigation }) {
           <RecentEvents events={activity.data.events} />
         </Section>
       )}
-      <Section title="Put right">
+      <Section title="Actions">
         {CORRECTIONS.map(({ screen, ...button }) => (
           <Button key={screen} variant="outline" {...button} onPress={() => open(screen)} />
         ))}

@@ -45,9 +45,11 @@ function Stroke({ stroke: { points, estimated }, line, scale }) {
   return <Curve data={asData(points)} scale={scale} interpolation="monotoneX" style={style} />;
 }
 
-function Line({ line, scale, width }) {
+function Line({ line, scale, width, count }) {
   const fade = useId().replace(/\W/g, '');
   const points = thinned(line.points, width);
+  const last = line.points.length - 1;
+  const isUnfinished = line.filled && last < count - 1 && line.points[last]?.value != null;
   return (
     <G>
       {line.filled && (
@@ -69,16 +71,19 @@ function Line({ line, scale, width }) {
       {strokesOf(points).map((stroke) => (
         <Stroke key={stroke.points[0].index} stroke={stroke} line={line} scale={scale} />
       ))}
+      {isUnfinished && (
+        <Circle cx={scale.x(last)} cy={scale.y(line.points[last].value)} r={4} fill={line.colour} />
+      )}
     </G>
   );
 }
 
-export function LineMarks({ series, scale, width, height }) {
+export function LineMarks({ series, scale, width, height, count }) {
   const backToFront = [...series].sort((a, b) => Boolean(b.reference) - Boolean(a.reference));
   return (
     <Canvas width={width} height={height}>
       {backToFront.map((line, position) => (
-        <Line key={position} line={line} scale={scale} width={width} />
+        <Line key={position} line={line} scale={scale} width={width} count={count} />
       ))}
     </Canvas>
   );

@@ -1,0 +1,126 @@
+import { addMeters, seedDashboard } from '../server/testing/dashboardScene.cjs';
+import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
+
+// Screens further down the stack stay in the page, hidden.
+const shown = (locator) => locator.filter({ visible: true });
+const press = (page, name) => page.getByRole('button', { name }).click();
+const load = (page) => shown(page.getByTestId('live-load'));
+
+async function openDashboard(page, standIn) {
+  await signIn(page, standIn, 'operator');
+  await expect(load(page)).toHaveText('30 kW');
+}
+
+async function openDeck(page) {
+  for (const name of [/^North Marina/, /^Pontoon A/, /^Deck/]) await press(page, name);
+}
+
+test.beforeEach(({ standIn }) => seedDashboard(standIn));
+
+test('each level shows the same figures, down to a meter and its chart', async ({
+  page,
+  standIn,
+}) => {
+  await openDashboard(page, standIn);
+  await page.getByTestId('chart-plot').click({ position: { x: 60, y: 40 } });
+  await expect(page.getByTestId('chart-readout')).toContainText(/Today32 kWLast week25.3 kW/);
+  await expectAccessible(page);
+
+  for (const [name, kw, kwh] of [
+    [/^North Marina/, '10 kW', '140 kWh today'],
+    [/^Pontoon A/, '4 kW', '68 kWh today'],
+    [/^Deck/, '4 kW', '68 kWh today'],
+  ]) {
+    await press(page, name);
+    await expect(load(page)).toHaveText(kw);
+    await expect(shown(page.getByText(kwh))).toBeVisible();
+  }
+  const meters = page.getByTestId('meter-row');
+  await expect(meters).toHaveText([/Berth 2.*Offline for 2 h20 kWh/, /Berth 1.*Online4 kW48 kWh/]);
+  await expectAccessible(page);
+
+  await meters.first().click();
+  await expect(page.getByText('No reading for 2 h')).toBeVisible();
+  await expect(shown(page.getByTestId('chart-marks'))).toBeVisible();
+  await shown(page.getByTestId('chart-plot')).click({ position: { x: 5, y: 40 } });
+  await expect(shown(page.getByTestId('chart-readout'))).toContainText('No data');
+  await expectAccessible(page);
+});
+
+test('it refreshes every 30 s while in view, and nothing moves', async ({ page, standIn }) => {
+  await page.setViewportSize({ width: 390, height: 600 });
+  await page.clock.install();
+  let asked = 0;
+  page.on('request', (request) => (asked += request.url().endsWith('/api/dashboard') ? 1 : 0));
+  await openDashboard(page, standIn);
+  const row = page.getByRole('button', { name: /^East Arcade/ });
+  await row.scrollIntoViewIfNeeded();
+  const [element, before] = [await row.elementHandle(), await row.boundingBox()];
+
+  await standIn.storeReadings([{ serial: 'E-4', at: '2024-08-15T12:00:30Z', power: 27 }]);
+  await page.clock.fastForward(30_000);
+  await expect(row).toContainText('27 kW');
+  expect(await element.boundingBox()).toEqual(before);
+
+  await row.click();
+  await expect(load(page)).toHaveText('27 kW');
+  const askedWhileInView = asked;
+  const siteRefreshed = page.waitForResponse(/\/api\/sites\//);
+  await page.clock.fastForward(90_000);
+  await siteRefreshed;
+  expect(asked).toBe(askedWhileInView);
+});
+
+test('a meter turns offline after 15 minutes without news', async ({ page, context, standIn }) => {
+  await page.clock.install();
+  await openDashboard(page, standIn);
+  await press(page, 'Search meters');
+  await page.getByLabel('Name, serial or tenant').fill('e-3');
+  const found = page.getByTestId('meter-row');
+  await expect(found).toHaveText([/Boat shed.*Online6 kW/]);
+  await expectAccessible(page);
+  await context.setOffline(true);
+  await page.clock.fastForward(16 * 60_000);
+  await expect(found).toHaveText([/Boat shed.*Offline$/]);
+});
+
+test('pins keep their place on the plan at any size', async ({ page, standIn }) => {
+  await openDashboard(page, standIn);
+  await openDeck(page);
+  await press(page, 'Floor plan');
+  const pin = page.getByRole('button', { name: 'Berth 1, Online' });
+  const plan = page.getByRole('img', { name: 'Plan of Deck' });
+  async function geometry() {
+    const [spot, frame] = [await pin.boundingBox(), await plan.boundingBox()];
+    const across = (spot.x + spot.width / 2 - frame.x) / frame.width;
+    const down = (spot.y + spot.height / 2 - frame.y) / frame.height;
+    const shape = frame.width / frame.height;
+    return [spot.width, Math.round(frame.width), ...[across, down, shape].map((n) => n.toFixed(2))];
+  }
+  for (const [width, zoom, planWidth] of [
+    [320, 'Fit', 234],
+    [700, 'Fit', 614],
+    [390, '2×', 608],
+  ]) {
+    await page.setViewportSize({ width, height: 844 });
+    await page.getByRole('radio', { name: zoom }).click();
+    await expect.poll(geometry).toEqual([44, planWidth, '0.25', '0.50', '2.00']);
+  }
+  await expectAccessible(page);
+  await press(page, 'Berth 2, Offline');
+  await expect(page.getByText('No reading for 2 h')).toBeVisible();
+});
+
+test('2,000 meters are listed a screenful at a time', async ({ page, standIn }) => {
+  await addMeters(standIn, 2000);
+  await openDashboard(page, standIn);
+  await openDeck(page);
+  await expect(page.getByTestId('meter-row').first()).toBeVisible();
+  expect(await page.getByTestId('meter-row').count()).toBeLessThan(150);
+
+  await page.getByLabel(/back/i).filter({ visible: true }).click();
+  await press(page, 'See all 2,001');
+  await expect(page.getByText('2,001 meters', { exact: true })).toBeVisible();
+  await page.getByLabel('Name, serial or tenant').fill('pedestal 1999');
+  await expect(page.getByTestId('meter-row')).toHaveText([/Pedestal 1999.*No readings yet/]);
+});
