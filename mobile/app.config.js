@@ -13,7 +13,7 @@ const UNUSED_PERMISSIONS = [
   'READ_EXTERNAL_STORAGE',
   'WRITE_EXTERNAL_STORAGE',
   'READ_MEDIA_IMAGES',
-  'DETECT_SCREEN_CAPTURE',
+  'RECEIVE_BOOT_COMPLETED',
 ].map((name) => `android.permission.${name}`);
 
 module.exports = {
@@ -43,7 +43,10 @@ module.exports = {
   plugins: [
     ['expo-secure-store', FACE_ID],
     ['expo-local-authentication', FACE_ID],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#0284c7' }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: '#0284c7', defaultChannel: 'notices' },
+    ],
     [
       'expo-splash-screen',
       {

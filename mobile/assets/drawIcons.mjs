@@ -7,7 +7,7 @@ import { findChromium } from '../../e2e/support/chromium.js';
 const mark = (scale) => `
   <g transform="translate(50 51.5) scale(${scale})" fill="none" stroke="#fff" stroke-linecap="round">
     <path d="M-21.2 21.2A30 30 0 1 1 21.2 21.2" stroke-width="7" opacity=".35"/>
-    <path d="M-21.2 21.2A30 30 0 0 1 23-19.3" stroke-width="7"/>
+    <path d="M-21.2 21.2A30 30 0 1 1 23-19.3" stroke-width="7"/>
     <path d="M3.5-15-10 4.5H-1L-3.5 19 10-.5H1Z" fill="#fff" stroke-width="2.5" stroke-linejoin="round"/>
   </g>`;
 

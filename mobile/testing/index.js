@@ -12,6 +12,10 @@ export function useStandIn(options) {
   beforeAll(async () => {
     Object.assign(standIn, await startStandIn(options));
   });
+  // Its answers come in their own time, so React must not expect every update inside act().
+  beforeEach(() => {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  });
   afterEach(() => standIn.clearFaults());
   afterAll(() => standIn.stop());
   return standIn;

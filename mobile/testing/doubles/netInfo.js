@@ -25,9 +25,9 @@ export function setConnected(isConnected) {
 
 /** The phone's radio: in airplane mode no request leaves it. */
 export class Radio extends http.Agent {
-  createConnection(...settings) {
-    const socket = super.createConnection(...settings);
-    if (!connected) socket.destroy(new Error('The network is down.'));
-    return socket;
+  createConnection(options, answer) {
+    if (connected) return super.createConnection(options, answer);
+    answer(new Error('The network is down.'));
+    return undefined;
   }
 }

@@ -19,6 +19,16 @@ export const endpoints = {
   meter: (id) => `/meters/${encodeURIComponent(id)}`,
   readings: '/readings',
 
+  meterReads: (id) => `/meters/${id}/reads`,
+  meterSwaps: (id) => `/meters/${id}/swaps`,
+  meterSwap: (meterId, id) => `/meters/${meterId}/swaps/${id}`,
+  meterStays: (id) => `/meters/${id}/stays`,
+  stay: (id) => `/stays/${id}`,
+  tariffs: '/tariffs',
+  tenants: '/tenants',
+  tenant: (id) => `/tenants/${id}`,
+  tenantInvitations: (id) => `/tenants/${id}/invitations`,
+
   billingRuns: '/billing-runs',
   billingRun: (id) => `/billing-runs/${id}`,
   recalculateRun: (id) => `/billing-runs/${id}/recalculate`,

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform } from 'react-native';
-import { IconButton, SegmentedControl, SwitchRow } from '../ui';
+import { SegmentedControl, SwitchRow } from '../ui';
 import { Labelled, TextBox } from './Labelled';
+import { PasswordBox } from './PasswordBox';
 import { Select } from './Select';
 
 function useField(form, name) {
@@ -10,10 +10,10 @@ function useField(form, name) {
   return { ...field, error: fieldState.error?.message };
 }
 
-export function TextField({ form, name, ...input }) {
+export function TextField({ form, name, box: Box = TextBox, ...input }) {
   const { ref, value, onChange, onBlur, error } = useField(form, name);
   return (
-    <TextBox
+    <Box
       ref={ref}
       value={String(value ?? '')}
       onChangeText={onChange}
@@ -24,25 +24,7 @@ export function TextField({ form, name, ...input }) {
   );
 }
 
-export function PasswordField(props) {
-  const [shown, setShown] = useState(false);
-  const reveal = (
-    <IconButton
-      icon={shown ? 'eye-off-outline' : 'eye-outline'}
-      label={shown ? 'Hide what is typed' : 'Show what is typed'}
-      onPress={() => setShown(!shown)}
-    />
-  );
-  return (
-    <TextField
-      secureTextEntry={!shown}
-      autoCapitalize="none"
-      autoCorrect={false}
-      after={reveal}
-      {...props}
-    />
-  );
-}
+export const PasswordField = (props) => <TextField box={PasswordBox} {...props} />;
 
 // Only Android's number pad has a minus sign.
 const SIGNED_KEYS = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';

@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, useContext, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -60,7 +59,7 @@ export function ScreenFrame({ title, actions = [], refreshAction, footer, query,
   const navigation = useContext(NavigationContext);
   const inSheet = useContext(InSheet);
   const tabName = useContext(TabName);
-  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined && !inSheet;
+  const aboveTabBar = Boolean(tabName) && !inSheet;
   const inStack = Boolean(navigation) && !tabName && !inSheet;
   const header = { title: title ?? tabName, actions: [...actions, refreshAction].filter(Boolean) };
   const clearance = {
