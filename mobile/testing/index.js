@@ -6,8 +6,10 @@ import { ThemeProvider } from '../src/shared/theme';
 import { setConnected } from './doubles/netInfo';
 import { signInWith } from './signIn';
 
+export { publishRun, seedSmallMarina } from '../../server/testing/smallMarina.cjs';
+
 /** Runs the real server for this file's tests. The object fills in once it has started. */
-export function useStandIn(options) {
+export function withStandIn(options) {
   const standIn = {};
   beforeAll(async () => {
     Object.assign(standIn, await startStandIn(options));

@@ -1,8 +1,14 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { seedSmallMarina } from '../../../server/testing/smallMarina.cjs';
-import { openTab, renderApp, renderSignedIn, setNetwork, useStandIn } from '../../testing';
+import {
+  openTab,
+  renderApp,
+  renderSignedIn,
+  seedSmallMarina,
+  setNetwork,
+  withStandIn,
+} from '../../testing';
 import { relaunch, unlockWith } from '../../testing/signIn';
 import { bareApi } from '../shared/api/http';
 import { sealedStorage } from '../shared/auth';
@@ -13,7 +19,7 @@ const BANNER = /^Offline – data from \d\d:\d\d/;
 const WEEK = 7 * 24 * 3_600_000;
 const path = '/dashboard';
 
-const standIn = useStandIn();
+const standIn = withStandIn();
 
 beforeAll(async () => {
   const { run } = await seedSmallMarina(standIn);

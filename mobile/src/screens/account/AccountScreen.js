@@ -3,8 +3,6 @@ import { NO_OWN_METERS } from '../../entities/meter/noOwnMeters';
 import { useAllMeters } from '../../entities/meter/queries';
 import { NotificationToggles } from '../../features/notices/NotificationToggles';
 import { useNotificationSettings } from '../../features/notices/queries';
-import { NotificationToggles } from '../../features/notices/NotificationToggles';
-import { useNotificationSettings } from '../../features/notices/queries';
 import { SignOutButton } from '../../features/signOut/SignOutButton';
 import { SecurityRows } from '../../features/unlockMethod/SecurityRows';
 import { useUser } from '../../shared/auth';
@@ -13,7 +11,6 @@ import { Card, DetailHeader, EmptyState, QueryView, Screen, Section } from '../.
 export function AccountScreen({ navigation }) {
   const user = useUser();
   const meters = useAllMeters();
-  const settings = useNotificationSettings();
   const settings = useNotificationSettings();
   const meterRow = (meter) => (
     <MeterRow
@@ -32,9 +29,6 @@ export function AccountScreen({ navigation }) {
         <QueryView query={meters} loading="Loading your meters…">
           {(all) => (all.length > 0 ? all.map(meterRow) : <EmptyState {...NO_OWN_METERS} />)}
         </QueryView>
-      </Section>
-      <Section title="Notifications">
-        <NotificationToggles query={settings} />
       </Section>
       <Section title="Notifications">
         <NotificationToggles query={settings} />

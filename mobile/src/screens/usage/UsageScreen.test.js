@@ -1,8 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { publishRun, seedSmallMarina } from '../../../../server/testing/smallMarina.cjs';
-import { openTab, renderSignedIn, useStandIn } from '../../../testing';
+import {
+  openTab,
+  publishRun,
+  renderSignedIn,
+  seedSmallMarina,
+  withStandIn,
+} from '../../../testing';
 
-const standIn = useStandIn();
+const standIn = withStandIn();
 
 beforeAll(async () => publishRun(standIn, (await seedSmallMarina(standIn)).run));
 
