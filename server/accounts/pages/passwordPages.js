@@ -22,7 +22,7 @@ export const noMailPage = (query) =>
   page({
     title: 'Ask for an invitation',
     subtitle:
-      'This server sends no email. Ask your site operator for a new invitation: it signs you in without a password, and you can then set one in the app.',
+      'This server sends no email. Ask your site operator for a new invitation, and to clear any password that you have forgotten. You can then set one in the app.',
     footer: backToSignIn(query),
   });
 
