@@ -25,7 +25,7 @@ test('raises once when the whole duration has passed, and clears when it ends', 
   );
   assert.deepEqual(
     (await noticesOf(operator)).map(({ title, body, data }) => [title, body, data]),
-    [['High load', 'A at North Marina is at 61 kW, above 50 kW.', { siteId, meterId }]],
+    [['High load', 'A at North Marina was at 61 kW, above 50 kW.', { siteId, meterId }]],
   );
 });
 
@@ -118,7 +118,7 @@ test("a site's power leaves out sub-meters, export and water, and names the larg
   assert.deepEqual(await after(0, ...loads({ A: 20, A1: 15, B: 30, PV: 40 }), ...water), []);
   assert.deepEqual(await after(3, ...loads({ A: 20, B: 31 })), ['active']);
   const [{ meterName, message }] = await alarms();
-  assert.deepEqual([meterName, message], ['B', 'North Marina is at 51 kW, above 50 kW.']);
+  assert.deepEqual([meterName, message], ['B', 'North Marina was at 51 kW, above 50 kW.']);
 });
 
 test('"below" needs a reading: a meter that has sent nothing is not at zero', async (t) => {
@@ -139,8 +139,8 @@ test("consumption counts from the site's midnight, and clears at the next", asyn
   assert.deepEqual(await after(0, yesterday, inWh, ...everyMinute('register', [0, 9, 11, 12])), []);
   assert.deepEqual(await after(1, { register: 13 }), ['active', 'active']);
   assert.deepEqual((await alarms()).map((alarm) => alarm.message).sort(), [
-    'A at North Marina has used 13 kWh today, above 10 kWh.',
-    'North Marina has used 15 kWh today, above 14 kWh.',
+    'A at North Marina had used 13 kWh in the day, above 10 kWh.',
+    'North Marina had used 15 kWh in the day, above 14 kWh.',
   ]);
   assert.deepEqual(await after(14, { register: 13 }, inWh), ['cleared', 'cleared']);
 });

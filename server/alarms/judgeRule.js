@@ -1,4 +1,4 @@
-import { hasThreshold } from '#rules/alarmUnits.js';
+import { hasThreshold } from '#rules/alarmUnits';
 import { MINUTE } from '../support/calendar.js';
 
 function testOf(rule) {

@@ -1,5 +1,5 @@
-import { isOffline, OFFLINE_AFTER_MS } from '#rules/presence.js';
-import { convertUnit, unitFamily } from '#rules/units.js';
+import { isOffline, OFFLINE_AFTER_MS } from '#rules/presence';
+import { convertUnit, unitFamily } from '#rules/units';
 import { amountBefore, MICRO } from '../metering/amounts.js';
 import { kwOf, liveValueOf } from '../metering/meterStates.js';
 import { loadPowerSamples } from '../metering/powerSamples.js';

@@ -1,4 +1,4 @@
-import { isOffline, OFFLINE_AFTER_MS } from '#rules/presence.js';
+import { isOffline, OFFLINE_AFTER_MS } from '#rules/presence';
 import { stayAt } from '../estate/loadEstate.js';
 import { MINUTE } from '../support/calendar.js';
 import { groupBy } from '../support/collections.js';

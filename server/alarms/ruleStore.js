@@ -1,5 +1,4 @@
-import { alarmRuleSchema } from '#rules/alarmRule.js';
-import { thresholdUnit } from '#rules/alarmUnits.js';
+import { alarmRuleSchema } from '#rules/alarmRule';
 import { conflict, invalid, notFound } from '../support/errors.js';
 import { newId } from '../support/ids.js';
 import { changeAlarms, clearAlarms, touchSites, updateAlarms } from './alarmChanges.js';
@@ -31,8 +30,7 @@ export function checkedRule(input) {
 
 function present(estate, rule) {
   const scope = scopeOf(estate, rule);
-  const unit = thresholdUnit(rule.metric, scope.unit);
-  return { ...rule, enabled: Boolean(rule.enabled), scopeName: scope.name, unit };
+  return { ...rule, enabled: Boolean(rule.enabled), scopeName: scope.name, meterUnit: scope.unit };
 }
 
 function rowOf(estate, fields) {

@@ -7,7 +7,13 @@ test('a rule is created, listed, replaced and deleted', async (t) => {
   const fields = await ruleFor({ name: '  High load ' });
   const { status, body: rule } = await operator.post('/alarm-rules', fields);
   assert.equal(status, 201);
-  assert.deepEqual(rule, { ...fields, id: rule.id, name: 'High load', scopeName: 'A', unit: 'kW' });
+  assert.deepEqual(rule, {
+    ...fields,
+    id: rule.id,
+    name: 'High load',
+    scopeName: 'A',
+    meterUnit: 'kWh',
+  });
 
   const path = `/alarm-rules/${rule.id}`;
   await operator.put(path, { ...rule, threshold: 12.5, enabled: false });

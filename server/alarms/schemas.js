@@ -5,7 +5,7 @@ import {
   OPERATORS,
   SCOPE_TYPES,
   SEVERITIES,
-} from '#rules/alarmRule.js';
+} from '#rules/alarmRule';
 import {
   boolean,
   id,
@@ -45,7 +45,7 @@ export const ruleInput = object(ruleFields, [
   'durationMin',
 ]);
 
-export const rule = object({ id: text, ...ruleFields, scopeName: text, unit: text });
+export const rule = object({ id: text, ...ruleFields, scopeName: text, meterUnit: text });
 
 export const alarm = object({
   id: text,

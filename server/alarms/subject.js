@@ -1,16 +1,15 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { convertUnit } from '#rules/units.js';
-import { MICRO } from '../metering/amounts.js';
+import { convertUnit } from '#rules/units';
 import { isConsumption, upstreamOf } from '../metering/totals.js';
-import { groupBy } from '../support/collections.js';
 import { METRIC_READERS } from './metrics.js';
+import { RunningTotal } from './runningTotal.js';
 
 const CHANGES_PER_TURN = 2000;
 
 /** One metric of one site or meter. Rules that watch the same thing share it. */
 export class Subject {
   #reader;
-  #below;
+  #above;
 
   constructor({ scopeType, metric }, scope) {
     this.scope = scope;
@@ -20,8 +19,7 @@ export class Subject {
     const adds = metric !== 'offline';
     this.meters = this.isSite ? scope.meters.filter(adds ? isConsumption : Boolean) : [scope];
     const members = new Set(this.meters);
-    const above = (meter) => (adds && upstreamOf(meter, (each) => members.has(each))) || null;
-    this.#below = groupBy(this.meters, above);
+    this.#above = (meter) => (adds && upstreamOf(meter, (each) => members.has(each))) || null;
   }
 
   /** A site's use is added up in kWh, whatever its meters count in. */
@@ -30,29 +28,20 @@ export class Subject {
     return converts ? convertUnit(value, meter.unit, 'kWh') : value;
   }
 
-  /** A meter stands for those below it; they count in its place while its value is unknown. */
-  #totalOf(values, above = null) {
-    let total = null;
-    for (const meter of this.#below.get(above) ?? []) {
-      const value = values.get(meter) ?? this.#totalOf(values, meter);
-      if (value !== null) total += value;
-    }
-    return total && Math.round(total * MICRO) / MICRO;
-  }
-
   /** The value now (null if unknown), the meter that adds most to it, and how far it is known. */
   read(view) {
-    const values = new Map();
+    const total = new RunningTotal(this.#above);
     let meter = null;
+    let largest = -Infinity;
     let until = -Infinity;
     for (const each of this.meters) {
       const value = this.#inOwnUnit(each, this.#reader.valueOf(each, view));
       if (value === null) continue;
-      values.set(each, value);
-      if (!meter || value > values.get(meter)) meter = each;
+      total.set(each, value);
+      if (value > largest) [meter, largest] = [each, value];
       until = Math.max(until, this.#reader.knownUntil(each, view));
     }
-    return { value: this.#totalOf(values), meter, until };
+    return { value: total.value, meter, until };
   }
 
   /** Replays the readings since `from`: when `test` last failed, and since when it has passed. */
@@ -65,14 +54,14 @@ export class Subject {
       await letOthersRun();
     }
     changes.sort((a, b) => a.at - b.at);
-    const values = new Map();
+    const total = new RunningTotal(this.#above);
     const run = { failedAt: -Infinity, since: null };
     for (const [index, { at, meter, value }] of changes.entries()) {
-      values.set(meter, value);
+      total.set(meter, value);
       if (index % CHANGES_PER_TURN === CHANGES_PER_TURN - 1) await letOthersRun();
       // What stood at `from` matters, but not how it came about.
       if (changes[index + 1]?.at <= Math.max(at, from)) continue;
-      if (test(this.#totalOf(values))) run.since ??= at;
+      if (test(total.value)) run.since ??= at;
       else Object.assign(run, { failedAt: at, since: null });
     }
     return run;

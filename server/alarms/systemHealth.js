@@ -1,4 +1,4 @@
-import { isOffline } from '#rules/presence.js';
+import { isOffline } from '#rules/presence';
 import { loadStates } from '../metering/meterStates.js';
 import { toIso } from '../support/calendar.js';
 import { groupBy } from '../support/collections.js';

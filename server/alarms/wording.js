@@ -1,8 +1,6 @@
-import { hasThreshold, thresholdUnit } from '#rules/alarmUnits.js';
-
-const figure = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 3 }).format;
-const amount = (value, unit) => `${figure(value)} ${unit.replace('m3', 'm³')}`;
-const meters = (count) => `${figure(count)} ${count === 1 ? 'meter' : 'meters'}`;
+import { hasThreshold, thresholdUnit } from '#rules/alarmUnits';
+import { formatDay } from '#rules/formatDates';
+import { countOf, formatNumber, formatQuantity } from '#rules/formatNumbers';
 
 const placeOf = ({ scope, isSite }) =>
   isSite ? scope.name : `${scope.name} at ${scope.site.name}`;
@@ -10,12 +8,14 @@ const placeOf = ({ scope, isSite }) =>
 export function breachMessage(rule, subject, { value }) {
   const place = placeOf(subject);
   if (!hasThreshold(rule)) return `${place} is offline.`;
-  if (rule.metric === 'offline') return `${place} has ${meters(value)} offline.`;
+  if (rule.metric === 'offline') return `${place} has ${countOf(value, 'meter')} offline.`;
   const unit = thresholdUnit(rule.metric, subject.scope.unit);
-  const limit = `${rule.op === 'gt' ? 'above' : 'below'} ${amount(rule.threshold, unit)}`;
+  const limit = `${rule.op === 'gt' ? 'above' : 'below'} ${formatQuantity(rule.threshold, unit, 3)}`;
+  // Rounding must not make the value look equal to its limit.
+  const amount = formatQuantity(value, unit, Math.abs(value - rule.threshold) < 1 ? 3 : 1);
   return rule.metric === 'power'
-    ? `${place} is at ${amount(value, unit)}, ${limit}.`
-    : `${place} has used ${amount(value, unit)} today, ${limit}.`;
+    ? `${place} was at ${amount}, ${limit}.`
+    : `${place} had used ${amount} in the day, ${limit}.`;
 }
 
 export const endMessage = (rule, subject, { value }) =>
@@ -25,11 +25,11 @@ export const endMessage = (rule, subject, { value }) =>
 function localTime({ calendar }, instant, now) {
   const clock = calendar.clockAt(instant);
   const isToday = calendar.dayOf(instant) === calendar.dayOf(now);
-  return isToday ? clock : `${clock} on ${calendar.dateAt(instant)}`;
+  return isToday ? clock : `${clock} on ${formatDay(calendar.dateAt(instant))}`;
 }
 
 export const silenceMessage = (meter, seenAt, now) =>
-  `${meter.name} has not reported since ${localTime(meter.site, seenAt, now)}.`;
+  `${meter.name} at ${meter.site.name} has not reported since ${localTime(meter.site, seenAt, now)}.`;
 
 /** One notice for `{meter, seenAt}` outages at a site. Tenants are not told of gateways. */
 export function outageNotice(outages, now, { namesGateway }) {
@@ -42,7 +42,7 @@ export function outageNotice(outages, now, { namesGateway }) {
   const shared = namesGateway && gateway && outages.every((each) => each.meter.gateway === gateway);
   const behind = shared ? `, all behind the gateway ${gateway}` : '';
   return {
-    title: `${meters(outages.length)} offline at ${site.name}`,
-    body: `No readings ${since} from ${meter.name} and ${figure(outages.length - 1)} more${behind}.`,
+    title: `${countOf(outages.length, 'meter')} offline at ${site.name}`,
+    body: `No readings ${since} from ${meter.name} and ${formatNumber(outages.length - 1)} more${behind}.`,
   };
 }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { scrubCrash } from '#rules/crashReport.js';
+import { scrubCrash } from '#rules/crashReport';
 import { withLock } from '../db/transactions.js';
 
 export const REPORTS_KEPT = 200;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { scrubCrash } from '#rules/crashReport.js';
+import { scrubCrash } from '#rules/crashReport';
 import { testApi } from '../testing/testApi.js';
 import { loadCrashes, recordCrash, REPORTS_KEPT } from './crashReports.js';
 import { REPORTS_A_MINUTE } from './routes.js';

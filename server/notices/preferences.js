@@ -1,4 +1,4 @@
-import { TOPIC_SETTINGS } from '#rules/noticeTopics.js';
+import { TOPIC_SETTINGS } from '#rules/noticeTopics';
 import { insertRows } from '../db/bulk.js';
 import { inTransaction } from '../db/transactions.js';
 

@@ -42,7 +42,7 @@ test("an alarm goes to each operator's phone in gorush's format", async (t) => {
   const [{ id: noticeId }] = await noticesOf(operator);
   const common = {
     title: 'High load',
-    message: 'A at North Marina is at 60 kW, above 50 kW.',
+    message: 'A at North Marina was at 60 kW, above 50 kW.',
     priority: 'high',
     data: { body: { siteId, meterId, noticeId } },
   };

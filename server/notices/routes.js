@@ -1,4 +1,4 @@
-import { TOPIC_SETTINGS } from '#rules/noticeTopics.js';
+import { TOPIC_SETTINGS } from '#rules/noticeTopics';
 import { pageOf } from '../http/paging.js';
 import {
   arrayOf,
