@@ -50,7 +50,7 @@ export function operatorView({ meter, state, status, concern, liveValue, todayUs
     concern: concern && { ...concern, since: localTime(meter, concern.since) },
     share: share && {
       liveKw: share.live === null ? null : share.live / MICRO,
-      todayKwh: share.today / MICRO,
+      todayKwh: (share.today ?? 0) / MICRO,
     },
     subMeters: meter.children.length,
     ...identityOf(meter, stayAt(meter, now), now),

@@ -18,6 +18,7 @@ const emptySums = () => ({
     fallen: 0,
     attention: 0,
     counted: 0,
+    measured: 0,
     missed: 0,
     covered: 0,
   },
@@ -25,7 +26,7 @@ const emptySums = () => ({
 
 function addShare(sums, { live, today, lastWeek, knownUntil }) {
   sums.live += live ?? 0;
-  sums.today += today;
+  sums.today += today ?? 0;
   if (lastWeek !== null) sums.lastWeek += lastWeek;
   sums.knownUntil = Math.min(sums.knownUntil, knownUntil);
 }
@@ -49,6 +50,7 @@ export function sumOfMeters(entries) {
     if (!share) continue;
     addShare(sums, share);
     counts.counted += 1;
+    counts.measured += Number(share.today !== null);
     // A silent meter is not missed while one upstream of it, in the same place, measures its load.
     if (share.live === null) counts[members.has(share.coveredBy) ? 'covered' : 'missed'] += 1;
   }

@@ -97,7 +97,7 @@ export function floorView({ estate, tallies }, id, now) {
     buildingName: building.name,
     ...overviewOfMeters(tally, floor.meters, now),
     meters: entriesOf(tally, floor.meters)
-      .sort(worstMeterFirst)
+      .sort((a, b) => worstMeterFirst(a, b) || Number(!a.share) - Number(!b.share))
       .map((entry) => operatorView(entry, now)),
   };
 }

@@ -102,7 +102,8 @@ const figures = {
     alarms: integer,
     attention: integer,
     counted: described(integer, 'Meters of electricity drawn, which make up the figures'),
-    missed: described(integer, 'Those of them whose load liveKw lacks'),
+    measured: described(integer, 'Those of them with any use known today'),
+    missed: described(integer, 'Those whose load liveKw lacks'),
     covered: described(integer, 'Those that are silent, but measured by a meter upstream'),
   }),
 };

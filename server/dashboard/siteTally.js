@@ -57,7 +57,7 @@ export function tallySite(readings, frame, now) {
     const knownUntil = isOffline(measuredAt, now) ? now : Math.min(measuredAt, now);
     entry.share = {
       live: live.has(meter) ? toMicro(live.get(meter)) : null,
-      today: today ? useInFirst(today) : 0,
+      today: today ? useInFirst(today) : null,
       lastWeek: past ? useInFirst(past, frame.pastSlotsBy(knownUntil)) : null,
       knownUntil,
       coveredBy: upstreamOf(meter, (each) => live.has(each)),

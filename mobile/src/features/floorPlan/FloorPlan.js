@@ -31,7 +31,7 @@ export function FloorPlan({ floor, onOpen }) {
   const now = useNow();
   const [zoom, setZoom] = useState(1);
   if (!floor.planImageUrl) {
-    const message = 'Add one under the site’s "plans" in the setup file.';
+    const message = 'Add one under the site’s “plans” in the setup file.';
     return <EmptyState icon="map-outline" title="This floor has no plan." message={message} />;
   }
   // The worst come first, and must be drawn last to lie on top.

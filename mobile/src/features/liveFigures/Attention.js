@@ -17,11 +17,11 @@ function AttentionRow({ meter: fetched, whereIs, onPress }) {
     >
       <IconBadge icon={icon} tone={tone} size={36} />
       <View style={styles.words}>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label">
           {meter.name}
           <Text variant="secondary"> • {whereIs(meter)}</Text>
         </Text>
-        <Text variant="secondary" tone={tone} numberOfLines={2}>
+        <Text variant="secondary" tone={tone}>
           {label}
         </Text>
       </View>

@@ -8,7 +8,7 @@ export function PlaceRow({ place, icon, onPress }) {
   const { tone, label } = PLACE_STATUSES[place.status];
   const isLive = counts.missed < counts.counted;
   const load = counts.counted > 0 && formatQuantity(isLive ? liveKw : null, 'kW');
-  const use = counts.counted > 0 && formatQuantity(todayKwh, 'kWh');
+  const use = counts.measured > 0 && formatQuantity(todayKwh, 'kWh');
   const spoken = [name, `${label}: ${reason}`, isLive && `${load} now`, use && `${use} today`];
   return (
     <FigureRow

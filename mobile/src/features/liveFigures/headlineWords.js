@@ -14,7 +14,7 @@ const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Frida
 function coverageOf({ counted, missed, covered }) {
   const meters = countOf(counted, 'electricity meter');
   if (missed > 0) return `Misses ${formatNumber(missed)} of ${meters}`;
-  if (covered > 0) return `Misses no load: ${countOf(covered, 'silent meter')} measured upstream`;
+  if (covered > 0) return `Misses no meters (${formatNumber(covered)} measured upstream)`;
   return `Covers ${counted > 1 ? 'all ' : ''}${meters}`;
 }
 
@@ -23,7 +23,7 @@ function changeOf(today, lastWeek) {
   if (!change) return null;
   if (change.startsWith('+')) return { icon: 'arrow-up', label: `${change.slice(1)} more` };
   if (change.startsWith('-')) return { icon: 'arrow-down', label: `${change.slice(1)} less` };
-  return { label: 'About the same' };
+  return { label: 'Similar' };
 }
 
 /** What the headline card says, which never passes stored figures off as live or as today's. */
@@ -33,6 +33,8 @@ export function headlineWords(place, phoneNow) {
   const isToday = isSameDayThere(asOf, serverNow);
   const weekday = WEEKDAYS[new Date(curve.date).getUTCDay()];
   const isUnheard = counts.missed === counts.counted;
+  const isMeasured = counts.measured > 0;
+  const when = isToday ? 'today' : `on ${formatDay(curve.date)}`;
   const pastUse = formatQuantity(lastWeekKwh, 'kWh');
   const past = isToday
     ? { name: 'Last week', phrase: `last ${weekday}`, time: 'this time' }
@@ -41,8 +43,8 @@ export function headlineWords(place, phoneNow) {
     loadLabel: isOffline(Date.parse(asOf), serverNow) ? 'Last known load' : 'Live load',
     load: isUnheard ? null : liveKw,
     age: newestReadingAt ? `Latest reading ${formatAgo(newestReadingAt, serverNow)}` : null,
-    use: `${formatQuantity(todayKwh, 'kWh')} ${isToday ? 'today' : `on ${formatDay(curve.date)}`}`,
-    change: changeOf(todayKwh, lastWeekKwh),
+    use: `${isMeasured ? formatQuantity(todayKwh, 'kWh') : 'No use measured'} ${when}`,
+    change: isMeasured ? changeOf(todayKwh, lastWeekKwh) : null,
     comparison:
       lastWeekKwh === null
         ? `Nothing from ${past.phrase} to compare with`

@@ -10,7 +10,7 @@ const minutesLater = (minutes) => Date.parse(AS_OF) + clockLead + minutes * MINU
 const place = {
   ...{ asOf: AS_OF, newestReadingAt: AS_OF, clockLead, curve: { date: '2024-08-15' } },
   ...{ liveKw: 12, todayKwh: 90, lastWeekKwh: 100 },
-  counts: { counted: 3, missed: 0, covered: 0 },
+  counts: { counted: 3, missed: 0, covered: 0, measured: 3 },
 };
 
 test('stored figures stop being called live, and then today’s, by the site’s clock', () => {
@@ -30,9 +30,15 @@ test('stored figures stop being called live, and then today’s, by the site’s
 });
 
 test('what is unknown is not shown as zero', () => {
-  const unheard = { ...place, liveKw: 0, lastWeekKwh: null, counts: { counted: 3, missed: 3 } };
+  const unheard = {
+    ...place,
+    liveKw: 0,
+    lastWeekKwh: null,
+    counts: { counted: 3, missed: 3, measured: 0 },
+  };
   expect(headlineWords(unheard, minutesLater(0))).toMatchObject({
     load: null,
+    use: 'No use measured today',
     change: null,
     comparison: 'Nothing from last Thursday to compare with',
   });

@@ -9,14 +9,16 @@ const SITES = {
   empty: {
     icon: 'business-outline',
     title: 'No sites yet.',
-    message: 'They appear here once they have been added with "emc setup".',
+    message: 'They appear here once they have been added with “emc setup”.',
   },
 };
 
 export function DashboardScreen({ navigation }) {
+  const search = () => navigation.navigate('MeterSearch');
   return (
     <PlacePage
       query={useDashboard()}
+      actions={[{ icon: 'search', label: 'Search meters', onPress: search }]}
       parts={SITES}
       whereIs={(meter) => meter.siteName}
       renderItem={(site) => (

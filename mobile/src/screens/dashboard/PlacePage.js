@@ -12,11 +12,6 @@ export function PlacePage({ query, scope, whereIs, within, parts, extra, ...list
   const navigation = useNavigation();
   const place = hasDataToShow(query) ? query.data : undefined;
   const items = place?.[parts.key];
-  const search = {
-    icon: 'search',
-    label: 'Search meters',
-    onPress: () => navigation.navigate('MeterSearch'),
-  };
   const header = items?.length > 0 && (
     <>
       {within ? <Text variant="secondary">{within(place)}</Text> : <SimulatedNotice />}
@@ -37,7 +32,6 @@ export function PlacePage({ query, scope, whereIs, within, parts, extra, ...list
     <ListScreen
       query={query}
       loading="Loading live figures…"
-      actions={[search]}
       header={header}
       items={items}
       empty={parts.empty}

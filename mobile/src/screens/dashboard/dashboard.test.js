@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { seedDashboard } from '../../../../server/testing/dashboardScene.cjs';
-import { renderSignedIn, useStandIn } from '../../../testing';
+import { renderSignedIn, withStandIn } from '../../../testing';
 
-const standIn = useStandIn();
+const standIn = withStandIn();
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const rowNames = () =>

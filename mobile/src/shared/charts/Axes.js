@@ -8,17 +8,22 @@ export const LARGEST_AXIS_TEXT = 1.3;
 const CHARACTER_WIDTH = 7.5;
 const LINE_HEIGHT = 16;
 const DEFAULT_TICKS = 5;
+const ABBREVIATIONS = [
+  [1e6, 'M'],
+  [1e3, 'k'],
+];
 
-function valueLabel(value) {
-  if (Math.abs(value) >= 1e6) return `${formatNumber(value / 1e6, 2)}M`;
-  return Math.abs(value) >= 1e4 ? `${formatNumber(value / 1e3, 1)}k` : formatNumber(value, 6);
+/** One scale for the whole axis, by its largest value. */
+function valueLabels(grid) {
+  const largest = Math.max(-grid[0], grid.at(-1));
+  const [size, suffix] = ABBREVIATIONS.find(([from]) => largest >= from * 10) ?? [1, ''];
+  return grid.map((value) => (value === 0 ? '0' : formatNumber(value / size, 6) + suffix));
 }
 
 const widthOf = (labels, textScale) =>
   Math.max(...labels.map((label) => label.length)) * CHARACTER_WIDTH * textScale;
 
-export const valueAxisWidth = (grid, textScale) =>
-  widthOf(grid.map(valueLabel), textScale) + space.sm;
+export const valueAxisWidth = (grid, textScale) => widthOf(valueLabels(grid), textScale) + space.sm;
 
 function AxisText({ style, palette, children }) {
   return (
@@ -35,11 +40,12 @@ function AxisText({ style, palette, children }) {
 }
 
 export function ValueAxis({ grid, scale, width, textScale, palette }) {
-  return grid.map((value) => (
+  const labels = valueLabels(grid);
+  return grid.map((value, position) => (
     <View key={value} style={[styles.gridRow, { top: scale.y(value) }]}>
       <View style={{ width, height: 1, backgroundColor: palette.grid }} />
       <AxisText palette={palette} style={{ right: 0, top: (-LINE_HEIGHT * textScale) / 2 }}>
-        {valueLabel(value)}
+        {labels[position]}
       </AxisText>
     </View>
   ));

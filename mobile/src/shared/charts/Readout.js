@@ -10,11 +10,10 @@ function describePoint(point, unit) {
   return `${formatQuantity(point.value, unit)}${point.estimated ? ' (estimated)' : ''}`;
 }
 
-/** The values under the finger, on the side of the plot that the finger is not on. */
+/** The values under the finger, shown above the plot, where they hide no data and the hand cannot hide them. */
 export function Readout({ index, heading, series, unit, scale, width, palette }) {
   const styles = useStyles();
   const x = scale.x(index);
-  const side = x > width / 2 ? { right: width - x + space.md } : { left: x + space.md };
   const reached = series.filter(({ points }) => index < points.length);
   return (
     <>
@@ -31,20 +30,22 @@ export function Readout({ index, heading, series, unit, scale, width, palette })
             ]}
           />
         ))}
-      <View testID="chart-readout" style={[styles.box, side]}>
-        <Text variant="caption">{heading}</Text>
-        {reached.map(({ name, points }, position) => (
-          <View key={position} style={styles.line}>
-            {series.length > 1 && (
-              <Text variant="caption" numberOfLines={1} style={styles.name}>
-                {name}
-              </Text>
-            )}
-            <Text variant="label" style={styles.value}>
-              {describePoint(points[index], unit)}
-            </Text>
-          </View>
-        ))}
+      <View style={styles.track}>
+        <View style={{ flex: x }} />
+        <View testID="chart-readout" style={styles.box}>
+          <Text variant="caption">{heading}</Text>
+          {reached.map(({ name, points }, position) => (
+            <View key={position} style={styles.line}>
+              {series.length > 1 && (
+                <Text variant="caption" numberOfLines={1} style={styles.name}>
+                  {name}
+                </Text>
+              )}
+              <Text variant="label">{describePoint(points[index], unit)}</Text>
+            </View>
+          ))}
+        </View>
+        <View style={{ flex: width - x }} />
       </View>
     </>
   );
@@ -53,9 +54,15 @@ export function Readout({ index, heading, series, unit, scale, width, palette })
 const useStyles = themedStyles(({ colors }) => ({
   cursor: { position: 'absolute', top: 0, bottom: 0, width: 1 },
   dot: { position: 'absolute', width: DOT, height: DOT, borderRadius: DOT / 2 },
-  box: {
+  track: {
     position: 'absolute',
-    top: -space.md,
+    bottom: '100%',
+    left: 0,
+    right: -space.xl,
+    flexDirection: 'row',
+  },
+  box: {
+    flexShrink: 1,
     paddingVertical: space.xs,
     paddingHorizontal: space.sm,
     borderRadius: radius.control,
@@ -69,6 +76,5 @@ const useStyles = themedStyles(({ colors }) => ({
     justifyContent: 'space-between',
     gap: space.sm,
   },
-  name: { flexShrink: 1000 },
-  value: { flexShrink: 1 },
+  name: { flexShrink: 1 },
 }));
