@@ -1,15 +1,10 @@
-import {
-  lineQuantity,
-  sectionsOf,
-  stayCaveats,
-  stayDates,
-  stayReads,
-  taxLabel,
-} from '#rules/billWording';
+import { setImmediate } from 'node:timers/promises';
+import { lineQuantity, sectionsOf, stayCaveats, stayDates, stayReads } from '#rules/billWording';
 import { formatMoney, formatPrice } from '#rules/formatNumbers';
 import { chunksOf } from '../../support/collections.js';
 import { heightOf } from './sheet.js';
 import { COLOURS, FULL_WIDTH, PAGE, TYPE } from './style.js';
+import { drawTotals } from './totals.js';
 import { drawUsageChart } from './usageChart.js';
 
 const DESCRIPTION = { x: PAGE.left, width: 215 };
@@ -19,11 +14,9 @@ const AMOUNT = { x: 459, width: 88, right: true };
 const BESIDE_CHART = { x: PAGE.left, width: 312 };
 const READS_IN_A_ROW = 4;
 const READ_WIDTH = BESIDE_CHART.width / READS_IN_A_ROW;
-const TOTALS_LEFT = 300;
 const PADDING = 4;
 // A heading is never the last thing on a page.
 const ROOM_FOR_A_LINE = 56;
-const ROOM_FOR_THE_TOTAL = 24;
 
 function drawColumnTitles(sheet) {
   const titled = (column, title) => ({ ...column, texts: [[title, TYPE.label]] });
@@ -94,37 +87,15 @@ function drawMeter(sheet, stay) {
   sheet.skip(PADDING);
 }
 
-function drawTotals(sheet, { subtotal, total, currency }, taxes) {
-  const sum = (label, amount, style) =>
-    sheet.layOut([
-      { x: TOTALS_LEFT, width: 140, texts: [[label, style]] },
-      {
-        x: PAGE.right - 107,
-        width: 107,
-        right: true,
-        texts: [[formatMoney(amount, currency), { ...style, figures: true }]],
-      },
-    ]);
-  const parts = taxes.map((line) => sum(taxLabel(line, currency), line.amount, TYPE.body));
-  if (parts.length > 0) parts.unshift(sum('Subtotal', subtotal, TYPE.body));
-
-  sheet.keepTogether(heightOf(parts, PADDING) + ROOM_FOR_THE_TOTAL);
-  for (const part of parts) {
-    sheet.flow(part);
-    sheet.skip(PADDING);
-  }
-  if (parts.length > 0) sheet.rule({ from: TOTALS_LEFT, colour: COLOURS.secondary });
-  sheet.skip(PADDING);
-  sheet.flow(sum(`Total (${currency})`, total, { size: 12, bold: true }));
-}
-
 /** Each meter with its reads, chart and lines; then adjustments, tax and the total. */
-export function drawCharges(sheet, bill) {
+export async function drawCharges(sheet, bill) {
   const { stays, others, taxes } = sectionsOf(bill);
   for (const { stay, lines } of stays) {
     sheet.skip(16);
     drawMeter(sheet, stay);
     if (lines.length > 0) drawLines(sheet, lines, bill.currency);
+    // A tenant may have hundreds of meters, and the server has other callers meanwhile.
+    await setImmediate();
   }
   if (others.length > 0) {
     sheet.skip(16);

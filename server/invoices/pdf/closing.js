@@ -1,29 +1,10 @@
-import { changeSentence, paymentSentence, signedMoney } from '#rules/billWording';
+import { paymentSentence } from '#rules/billWording';
 import { formatPeriod } from '#rules/formatDates';
 import { isIssued } from '#rules/runStates';
-import { heightOf } from './sheet.js';
 import { COLOURS, FULL_WIDTH, LEFT_HALF, PAGE, RIGHT_HALF, TYPE } from './style.js';
 import { UNPRINTABLE_MARK } from './typesetter.js';
 
-function drawComparison(sheet, { comparison, currency }) {
-  const rows = [
-    [{ ...FULL_WIDTH, texts: [[changeSentence(comparison, currency), TYPE.strong]] }],
-    ...comparison.reasons.map(({ message, amount }) => [
-      { x: PAGE.left, width: 400, texts: [[message, TYPE.note]] },
-      {
-        x: PAGE.right - 90,
-        width: 90,
-        right: true,
-        texts: [[signedMoney(amount, currency), { ...TYPE.note, figures: true }]],
-      },
-    ]),
-  ].map((cells) => sheet.layOut(cells));
-  sheet.skip(18);
-  sheet.keepTogether(heightOf(rows));
-  for (const row of rows) sheet.flow(row);
-}
-
-/** How to pay, whom to ask, and why the total moved. */
+/** How to pay and whom to ask. */
 export function drawClosing(sheet, bill) {
   const { issuer } = bill;
   sheet.skip(18);
@@ -44,7 +25,6 @@ export function drawClosing(sheet, bill) {
       ],
     },
   ]);
-  if (bill.comparison) drawComparison(sheet, bill);
   if (sheet.typesetter.metUnprintable) {
     const note = `${UNPRINTABLE_MARK} stands for a character that this invoice has no font for. The app shows the text in full.`;
     sheet.skip(12);

@@ -15,7 +15,7 @@ export async function renderInvoice(bill) {
     CreationDate: new Date(bill.issuedOn ?? `${bill.period}-01`),
   });
   drawHeading(sheet, bill);
-  drawCharges(sheet, bill);
+  await drawCharges(sheet, bill);
   drawClosing(sheet, bill);
   drawPageMarks(sheet, bill);
   return sheet.finish();

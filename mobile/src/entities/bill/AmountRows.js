@@ -10,19 +10,21 @@ export function AmountRows({ rows }) {
   return rows.map(({ title, details, amount, action }, index) => (
     <Fragment key={index}>
       {index > 0 && <Divider />}
-      <Row accessible gap="md" style={styles.row}>
-        <Stack gap={2} style={styles.words}>
-          <Text variant="label">{title}</Text>
-          {details.filter(Boolean).map((detail) => (
-            <Text key={detail} variant="secondary">
-              {detail}
-            </Text>
-          ))}
-        </Stack>
-        <Text variant="label" style={tabular}>
-          {amount}
-        </Text>
-      </Row>
+      <Stack accessible gap={2}>
+        <Row gap="md" style={styles.row}>
+          <Text variant="label" style={styles.words}>
+            {title}
+          </Text>
+          <Text variant="label" style={tabular}>
+            {amount}
+          </Text>
+        </Row>
+        {details.filter(Boolean).map((detail) => (
+          <Text key={detail} variant="secondary">
+            {detail}
+          </Text>
+        ))}
+      </Stack>
       {action}
     </Fragment>
   ));

@@ -9,10 +9,10 @@ import { checkedTotal, MismatchPill } from './TotalMismatch';
 const MOST_LINES = 4;
 
 function changeOf({ total, previousTotal, change, currency }) {
-  if (change === null) return 'No bill last month';
-  if (change === 0) return 'Same as last month';
+  if (change === null) return 'First bill';
+  if (change === 0) return 'No change';
   const share = formatChange(total, previousTotal);
-  return `${signedMoney(change, currency)}${share ? ` (${share})` : ''}`;
+  return `${signedMoney(change, currency)}${share ? `\u00a0(${share})` : ''}`;
 }
 
 function LineDigest({ lines, currency }) {

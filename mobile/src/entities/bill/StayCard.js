@@ -22,7 +22,7 @@ function DailyUse({ stay }) {
   );
 }
 
-/** One meter on a bill: the stay, how its reads give the quantity, and the lines that it led to. */
+/** One meter on a bill: the stay, its lines, and the reads that they rest on. */
 export function StayCard({ stay, lines, currency, onOpenMeter }) {
   const caveats = stayCaveats(stay);
   return (
@@ -33,25 +33,24 @@ export function StayCard({ stay, lines, currency, onOpenMeter }) {
           <Text variant="strong" role="heading" aria-level={3}>
             {stay.name}
           </Text>
-          <Text variant="secondary">
-            {stay.siteName} • {stay.place}
-          </Text>
+          <Text variant="secondary">{stayDates(stay)}</Text>
         </Stack>
         {onOpenMeter && (
           <IconButton icon="chevron-forward" label={`Open ${stay.name}`} onPress={onOpenMeter} />
         )}
       </Row>
+      {lines.length > 0 && <Divider />}
+      <AmountRows rows={lines.map((line) => rowOfLine(line, currency))} />
+      <Divider />
       {stay.daily.length > 1 && stay.daily.some(Boolean) && <DailyUse stay={stay} />}
       <DetailRows
         rows={[
           { label: 'Meter', value: stay.serial },
-          { label: 'Dates', value: stayDates(stay) },
+          { label: 'Place', value: `${stay.siteName}, ${stay.place}` },
           ...stayReads(stay),
         ]}
       />
       {caveats.length > 0 && <Notice tone="warning" message={caveats.join(' ')} />}
-      {lines.length > 0 && <Divider />}
-      <AmountRows rows={lines.map((line) => rowOfLine(line, currency))} />
     </Card>
   );
 }

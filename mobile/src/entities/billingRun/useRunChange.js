@@ -9,7 +9,7 @@ import { doubtRun, showRun } from './runCache';
  * is disabled offline, and ignores taps until the last one has ended. `question` is a dialog to
  * agree to first; `done` is the toast, given the run as it now stands.
  */
-export function useRunChange(runId, { request, question, done }) {
+export function useRunChange(runId, { request, question, done, doneTone = 'good' }) {
   const online = useOnline();
   // State would change a render too late for a double tap.
   const underWay = useRef(false);
@@ -26,7 +26,7 @@ export function useRunChange(runId, { request, question, done }) {
       // This render's `request` carries the version that was on screen when the dialog opened.
       // The query client reports a failure.
       await mutateAsync(request).then(
-        (run) => showToast(done(run)),
+        (run) => showToast(done(run), { tone: doneTone }),
         () => {},
       );
     }

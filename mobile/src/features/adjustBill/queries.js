@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { useState } from 'react';
 import { doubtRun, showRun } from '../../entities/billingRun/runCache';
 import { useRunChange } from '../../entities/billingRun/useRunChange';
@@ -37,7 +37,7 @@ export const useRemoveEntry = ({ runId, id }, line) =>
 
 export function useAddEntry({ runId, id }) {
   // The server adds one entry for a key, so saving again after a lost reply cannot credit twice.
-  const [key] = useState(randomUUID);
+  const [key] = useState(() => getRandomValues(new Uint8Array(16)).join('-'));
   return useMutation({
     mutationFn: (entry) => addEntry(runId, id, { ...entry, key }),
     onSuccess: showRun,

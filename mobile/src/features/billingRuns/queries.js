@@ -24,7 +24,7 @@ export function useRun(runId) {
     queryFn: ({ signal }) => fetchRun(runId, signal),
     ...whileVisible,
     refetchInterval: ({ state }) =>
-      refetchInterval && state.data?.delivery?.pending > 0 ? WHILE_SENDING_MS : refetchInterval,
+      refetchInterval && state.data?.delivery?.sending > 0 ? WHILE_SENDING_MS : refetchInterval,
   });
 }
 

@@ -1,20 +1,21 @@
 import { countOf, formatNumber } from '../../shared/format';
 import { ListRow } from '../../shared/ui';
-import { DELIVERY_LOOKS, statesIn } from './deliveryLooks';
-
-const UNREACHED = { failed: 'failed', unreachable: 'with no contact', pending: 'still sending' };
+import { DELIVERY_LOOKS, outcomesIn } from './deliveryLooks';
 
 export function DeliverySummary({ run: { delivery, billCount }, onPress }) {
-  const states = statesIn(delivery);
-  const { icon, tone } = DELIVERY_LOOKS[states[0] ?? 'reached'];
+  const outcomes = outcomesIn(delivery);
+  const { icon, tone } = DELIVERY_LOOKS[outcomes[0] ?? 'reached'];
+  const tally = (outcome) =>
+    `${formatNumber(delivery[outcome])} ${DELIVERY_LOOKS[outcome].label.toLowerCase()}`;
   return (
     <ListRow
       icon={icon}
       tone={tone}
       title={`${formatNumber(delivery.reached)} of ${countOf(billCount, 'tenant')} reached`}
-      subtitle={states.map(
-        (state) => UNREACHED[state] && `${formatNumber(delivery[state])} ${UNREACHED[state]}`,
-      )}
+      subtitle={[
+        ...outcomes.filter((outcome) => outcome !== 'reached').map(tally),
+        delivery.retryable > 0 && `${formatNumber(delivery.retryable)} to retry`,
+      ]}
       onPress={onPress}
     />
   );

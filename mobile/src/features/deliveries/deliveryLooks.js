@@ -1,10 +1,10 @@
 export const DELIVERY_LOOKS = {
-  failed: { label: 'Failed', tone: 'danger', icon: 'alert-circle' },
-  unreachable: { label: 'No contact', tone: 'warning', icon: 'person-remove' },
-  pending: { label: 'Sending', tone: 'brand', icon: 'time' },
+  unreached: { label: 'Not reached', tone: 'danger', icon: 'alert-circle' },
+  sending: { label: 'Sending', tone: 'brand', icon: 'time' },
+  unopened: { label: 'Not seen yet', tone: 'warning', icon: 'mail-unread' },
   reached: { label: 'Reached', tone: 'good', icon: 'checkmark-done' },
 };
 
-/** The states that some bill of the run is in, the worst first. */
-export const statesIn = (delivery) =>
-  Object.keys(DELIVERY_LOOKS).filter((state) => delivery[state] > 0);
+/** The outcomes that some bill of the run has, the worst first. */
+export const outcomesIn = (counts) =>
+  Object.keys(DELIVERY_LOOKS).filter((outcome) => counts[outcome] > 0);

@@ -1,10 +1,16 @@
-import { countOf } from '../../shared/format';
+import { countOf, formatNumber } from '../../shared/format';
 import { ListRow, Notice, Section, StatusPill } from '../../shared/ui';
 import { groupsOf } from './checkGroups';
 
 function pillOf({ open, severity, tone }) {
   if (open === 0) return { tone: 'good', label: 'Done', icon: 'checkmark' };
-  return { tone, label: severity === 'blocker' ? 'Blocks' : `${open} open` };
+  return { tone, label: severity === 'blocker' ? 'Blocks' : `${formatNumber(open)} open` };
+}
+
+function whomItConcerns({ checks, severity }) {
+  const [first, ...others] = new Set(checks.map((check) => check.tenantName).filter(Boolean));
+  if (!first) return countOf(checks.length, severity);
+  return others.length > 0 ? `${first} and ${countOf(others.length, 'other')}` : first;
 }
 
 export function CheckGroups({ run, onOpen }) {
@@ -18,7 +24,7 @@ export function CheckGroups({ run, onOpen }) {
           icon={group.icon}
           tone={group.tone}
           title={group.title}
-          subtitle={countOf(group.checks.length, group.severity)}
+          subtitle={whomItConcerns(group)}
           right={<StatusPill {...pillOf(group)} />}
           onPress={() => onOpen(group.kind)}
         />

@@ -13,8 +13,7 @@ export function GroupAction({ run, group, onOpenGroup, onFinished }) {
 
   if (group.open === 0) return <Button {...onwards} />;
   if (group.severity === 'warning' && !group.oneByOne) {
-    const label =
-      group.open > 1 ? `Acknowledge all ${formatNumber(group.open)}` : 'Acknowledge all';
+    const label = group.open > 1 ? `Acknowledge all ${formatNumber(group.open)}` : 'Acknowledge it';
     return <Button tone="good" icon="checkmark-done" label={label} {...acknowledge} />;
   }
   return (

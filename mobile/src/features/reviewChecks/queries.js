@@ -11,7 +11,7 @@ export const useAcknowledgeCheck = (run, check) =>
 export function useAcknowledgeGroup(run, { kind, title, open }) {
   const warnings = countOf(open, 'warning');
   return useRunChange(run.id, {
-    question: {
+    question: open > 1 && {
       title: `Acknowledge ${warnings}?`,
       message: `Your name is recorded against every open warning under “${title}”.`,
       confirmLabel: 'Acknowledge',

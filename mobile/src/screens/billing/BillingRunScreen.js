@@ -54,7 +54,13 @@ export function BillingRunScreen({ navigation: { navigate }, route }) {
   );
 
   return (
-    <QueryScreen query={query} loading="Loading the run…" footer={footer}>
+    <QueryScreen
+      // A step forward returns to the top, where the progress is shown.
+      key={query.data?.status}
+      query={query}
+      loading="Loading the run…"
+      footer={footer}
+    >
       {(run) => (
         <>
           <RunSummary run={run} />
@@ -62,13 +68,14 @@ export function BillingRunScreen({ navigation: { navigate }, route }) {
           {run.delivery && (
             <DeliverySummary run={run} onPress={() => navigate('RunDeliveries', { runId })} />
           )}
-          <CheckGroups run={run} onOpen={openChecks} />
+          {run.status === 'draft' && <CheckGroups run={run} onOpen={openChecks} />}
           <LargestChanges run={run} navigate={navigate} />
           {run.status === 'draft' && (
             <Button variant="outline" icon="refresh" label="Recalculate" {...recalculate} />
           )}
           <ExportButton run={run} />
           <RunHistory history={run.history} />
+          {run.status !== 'draft' && <CheckGroups run={run} onOpen={openChecks} />}
         </>
       )}
     </QueryScreen>

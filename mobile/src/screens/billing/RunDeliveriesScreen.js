@@ -1,25 +1,24 @@
 import { useState } from 'react';
 import { useRun } from '../../features/billingRuns/queries';
 import { DeliveryCard } from '../../features/deliveries/DeliveryCard';
-import { DELIVERY_LOOKS, statesIn } from '../../features/deliveries/deliveryLooks';
+import { DELIVERY_LOOKS, outcomesIn } from '../../features/deliveries/deliveryLooks';
 import { useDeliveries, useRetryDeliveries } from '../../features/deliveries/queries';
 import { countOf, formatNumber } from '../../shared/format';
 import { Button, ChipGroup, ListScreen } from '../../shared/ui';
 
 const ALL = { value: 'all', label: 'All' };
 
-export function RunDeliveriesScreen({ route }) {
+export function RunDeliveriesScreen({ navigation, route }) {
   const { runId } = route.params;
   const run = useRun(runId);
   const counts = run.data?.delivery ?? {};
-  const states = statesIn(counts);
+  const outcomes = outcomesIn(counts);
   const [chosen, setChosen] = useState(ALL.value);
-  // A state can empty while it is being watched.
-  const filter = states.find((state) => state === chosen);
-  const deliveries = useDeliveries(runId, filter);
+  // An outcome can empty while it is being watched.
+  const filter = outcomes.find((outcome) => outcome === chosen);
+  const deliveries = useDeliveries(runId, { outcome: filter, counts });
   const retry = useRetryDeliveries(runId);
-  const unreached = counts.failed + counts.unreachable;
-  const options = states.map((value) => ({
+  const options = outcomes.map((value) => ({
     value,
     label: `${DELIVERY_LOOKS[value].label} ${formatNumber(counts[value])}`,
   }));
@@ -30,7 +29,7 @@ export function RunDeliveriesScreen({ route }) {
       alsoRefresh={[run]}
       loading="Loading deliveries…"
       header={
-        states.length > 1 && (
+        outcomes.length > 1 && (
           <ChipGroup
             label="Outcome"
             options={[ALL, ...options]}
@@ -40,11 +39,21 @@ export function RunDeliveriesScreen({ route }) {
         )
       }
       keyOf={(delivery) => delivery.billId}
-      renderItem={(delivery) => <DeliveryCard runId={runId} delivery={delivery} />}
+      renderItem={(delivery) => (
+        <DeliveryCard
+          runId={runId}
+          delivery={delivery}
+          onInvite={() => navigation.navigate('InviteTenant', { tenantId: delivery.tenantId })}
+        />
+      )}
       empty={{ icon: 'paper-plane', title: 'Nothing to show here.' }}
       footer={
-        unreached > 0 && (
-          <Button icon="refresh" label={`Retry ${countOf(unreached, 'tenant')}`} {...retry} />
+        counts.retryable > 0 && (
+          <Button
+            icon="refresh"
+            label={`Retry ${countOf(counts.retryable, 'tenant')}`}
+            {...retry}
+          />
         )
       }
     />

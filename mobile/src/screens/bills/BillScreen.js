@@ -8,11 +8,10 @@ import { RemoveEntryButton } from '../../features/adjustBill/buttons';
 import { DraftActions } from '../../features/adjustBill/DraftActions';
 import { useBill } from '../../features/bills/queries';
 import { useUser } from '../../shared/auth';
-import { Button, Card, QueryScreen, Section } from '../../shared/ui';
+import { Button, Card, ListScreen, Section, Stack } from '../../shared/ui';
 import { hasDataToShow } from '../../shared/ui/QueryView';
 
-function Charges({ bill, onOpenMeter }) {
-  const { stays, others, taxes } = sectionsOf(bill);
+function Closing({ bill, others, taxes }) {
   const otherRows = others.map((line) => ({
     ...rowOfLine(line, bill.currency),
     action: line.entryId && bill.status === 'draft' && (
@@ -20,50 +19,63 @@ function Charges({ bill, onOpenMeter }) {
     ),
   }));
   return (
-    <Section title="Charges">
-      {stays.map(({ stay, lines }, index) => (
-        <StayCard
-          key={index}
-          stay={stay}
-          lines={lines}
-          currency={bill.currency}
-          onOpenMeter={onOpenMeter && (() => onOpenMeter(stay.meterId))}
-        />
-      ))}
+    <Stack>
       {otherRows.length > 0 && (
         <Card>
           <AmountRows rows={otherRows} />
         </Card>
       )}
       <BillTotals bill={bill} taxes={taxes} />
-    </Section>
+      <WhyItChanged bill={bill} />
+      {isIssued(bill.status) && <HowToPay bill={bill} />}
+    </Stack>
   );
+}
+
+/** One tenant may have hundreds of meters, so the bill is a list: each stay, then the closing part. */
+function partsOf(bill) {
+  const { stays, ...closing } = sectionsOf(bill);
+  return [...stays, closing];
 }
 
 export function BillScreen({ navigation: { navigate }, route }) {
   const { billId } = route.params;
   const query = useBill(billId);
+  const bill = hasDataToShow(query) ? query.data : null;
   const forOperator = useUser().role === 'operator';
-  const openMeter = (meterId) => navigate('Device', { meterId });
-  const footer = hasDataToShow(query) && (
-    <Button
-      icon="document-text"
-      label={isIssued(query.data.status) ? 'View PDF' : 'Preview PDF'}
-      onPress={() => navigate('BillPdf', { billId })}
-    />
-  );
+  const openerOf = ({ meterId }) => (forOperator ? () => navigate('Device', { meterId }) : null);
 
   return (
-    <QueryScreen query={query} loading="Loading the bill…" footer={footer}>
-      {(bill) => (
-        <>
-          <BillSummary bill={bill} forOperator={forOperator} />
-          {forOperator && <DraftActions bill={bill} />}
-          <Charges bill={bill} onOpenMeter={forOperator ? openMeter : null} />
-          <WhyItChanged bill={bill} />
-          {isIssued(bill.status) && <HowToPay bill={bill} />}
-        </>
-      )}
-    </QueryScreen>
+    <ListScreen
+      query={query}
+      loading="Loading the bill…"
+      header={
+        bill && (
+          <>
+            <BillSummary bill={bill} forOperator={forOperator} />
+            {forOperator && <DraftActions bill={bill} />}
+            <Section title="Charges" />
+          </>
+        )
+      }
+      items={bill && partsOf(bill)}
+      keyOf={({ stay }) => (stay ? `${stay.meterId} ${stay.from}` : 'closing')}
+      renderItem={(part) =>
+        part.stay ? (
+          <StayCard {...part} currency={bill.currency} onOpenMeter={openerOf(part.stay)} />
+        ) : (
+          <Closing {...part} bill={bill} />
+        )
+      }
+      footer={
+        bill && (
+          <Button
+            icon="document-text"
+            label={isIssued(bill.status) ? 'View PDF' : 'Preview PDF'}
+            onPress={() => navigate('BillPdf', { billId })}
+          />
+        )
+      }
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { fromByteArray } from 'base64-js';
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { useEffect, useMemo, useState } from 'react';
@@ -21,7 +22,8 @@ export function PdfPages({ file, onShown, onFailed }) {
   }, [onFailed]);
 
   const source = useMemo(
-    () => scripts && { html: rendererPage({ scripts, bytes: file.bytes, background }) },
+    () =>
+      scripts && { html: rendererPage({ scripts, base64: fromByteArray(file.bytes), background }) },
     [scripts, file, background],
   );
 

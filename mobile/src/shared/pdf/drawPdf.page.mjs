@@ -1,7 +1,7 @@
 // Runs in a browser engine after pdf.js: the web build's own page, or Android's WebView.
 
-const SHARP_WIDTH = 1600;
 const ZOOMED_WIDTH = 900;
+const SHARP_WIDTH = ZOOMED_WIDTH * Math.min(2, window.devicePixelRatio);
 
 async function paint(page, canvas) {
   const viewport = page.getViewport({ scale: SHARP_WIDTH / page.getViewport({ scale: 1 }).width });
@@ -43,7 +43,9 @@ function zoomOnDoubleTap(scroller, column) {
 
 /** Fills `scroller` with the pages. Resolves once the first is drawn, to a function that clears up. */
 globalThis.drawPdf = async (scroller, bytes) => {
-  const loading = globalThis.pdfjsLib.getDocument({ data: bytes, useWasm: false });
+  const { getDocument, VerbosityLevel } = globalThis.pdfjsLib;
+  // pdf.js would warn that it has no worker thread, which is by design here.
+  const loading = getDocument({ data: bytes, useWasm: false, verbosity: VerbosityLevel.ERRORS });
   const pdf = await loading.promise;
   const column = document.createElement('div');
   column.style.cssText = `box-sizing: border-box; max-width: ${ZOOMED_WIDTH}px; margin: 0 auto;
@@ -57,7 +59,7 @@ globalThis.drawPdf = async (scroller, bytes) => {
   const [[firstCanvas, firstPage]] = pages;
   await paint(firstPage, firstCanvas);
 
-  // A page takes 14 MB, so only those near the screen are kept drawn, one at a time.
+  // A page takes up to 18 MB, so only those near the screen are kept drawn, one at a time.
   let queue = Promise.resolve();
   const nearby = new IntersectionObserver(
     (entries) => {

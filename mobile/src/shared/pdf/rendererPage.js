@@ -1,5 +1,3 @@
-import { fromByteArray } from 'base64-js';
-
 // With nothing allowed but its own inline parts, the page cannot reach any host.
 const POLICY =
   "default-src 'none'; script-src 'unsafe-inline'; style-src 'unsafe-inline'; font-src data:";
@@ -8,7 +6,7 @@ const moduleScript = (source) =>
   `<script type="module">${source.replace(/<\/script/gi, '<\\/script')}</script>`;
 
 /** A whole page that draws a PDF with the given scripts, then posts "shown" or "failed". */
-export const rendererPage = ({ scripts, bytes, background }) => `<!doctype html>
+export const rendererPage = ({ scripts, base64, background }) => `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${POLICY}">
@@ -19,7 +17,7 @@ ${scripts.map(moduleScript).join('\n')}
 <script type="module">
   // An old WebView that cannot run pdf.js ends up here too.
   Promise.resolve()
-    .then(() => Uint8Array.from(atob('${fromByteArray(bytes)}'), (letter) => letter.charCodeAt(0)))
+    .then(() => Uint8Array.from(atob('${base64}'), (letter) => letter.charCodeAt(0)))
     .then((bytes) => drawPdf(document.getElementById('pages'), bytes))
     .then(() => 'shown', () => 'failed')
     .then((outcome) => window.ReactNativeWebView.postMessage(outcome));
