@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
+import { AppMark } from '../entities/session/AppMark';
 import { AboveEverything, hideFromAppSwitcher } from '../shared/auth/device/appSwitcher';
 import { useTheme } from '../shared/theme';
-import { IconBadge } from '../shared/ui';
 
 /** While mounted, keeps what is on screen out of the app switcher's picture. */
 export function PrivacyCover() {
@@ -18,7 +18,7 @@ export function PrivacyCover() {
   return (
     <AboveEverything>
       <View testID="privacy-cover" style={[styles.cover, { backgroundColor: colors.page }]}>
-        <IconBadge icon="flash" size={72} />
+        <AppMark />
       </View>
     </AboveEverything>
   );

@@ -16,7 +16,7 @@ import { PrivacyCover } from './PrivacyCover';
 
 // It is shown once, and brings the form libraries with it.
 const UnlockSetupScreen = lazy(async () => ({
-  default: (await import('../screens/unlock/UnlockSetupScreen')).UnlockSetupScreen,
+  default: (await import('./afterSignIn')).UnlockSetupScreen,
 }));
 
 const SCREENS = {
@@ -38,21 +38,21 @@ const SCREENS = {
 export function SessionGate({ children }) {
   const { colors } = useTheme();
   const phase = useSession((session) => session.phase);
-  // A change of role starts the app afresh.
-  const access = useSession(({ user }) => user && `${user.role} ${user.tenantId}`);
   useEffect(runSession, []);
 
   const Step = SCREENS[phase];
   return (
     <View style={[styles.page, { backgroundColor: colors.page }]}>
       {phase === 'open' ? (
-        <Fragment key={access}>{children}</Fragment>
+        <>
+          {children}
+          <PrivacyCover />
+        </>
       ) : (
         <Suspense>
           <Step />
         </Suspense>
       )}
-      {phase === 'open' && <PrivacyCover />}
     </View>
   );
 }

@@ -3,9 +3,11 @@ import { onWipe } from '../shared/auth';
 // Names and ids only, in memory only.
 let lastPlace;
 
-onWipe(() => {
+export function forgetPlace() {
   lastPlace = undefined;
-});
+}
+
+onWipe(forgetPlace);
 
 function remember(state) {
   lastPlace = state;

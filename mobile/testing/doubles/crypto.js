@@ -25,7 +25,11 @@ export const AESEncryptionKey = {
   import: async (input, encoding) => ({ secret: Buffer.from(input, encoding) }),
 };
 
-const sealedData = (content) => ({ content, combined: async () => new Uint8Array(content) });
+const sealedData = (content) => ({
+  content,
+  combined: async (format) =>
+    format === 'base64' ? content.toString('base64') : new Uint8Array(content),
+});
 
 export const AESSealedData = {
   fromCombined(combined) {

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Animated, Platform } from 'react-native';
 import { space, themedStyles } from '../../shared/theme';
 import { IconBadge, Screen, Stack, Text } from '../../shared/ui';
+import { AppMark } from './AppMark';
 
 const FADE_MS = 300;
 
@@ -20,7 +21,7 @@ export function EntryPage({ icon, tone, title, subtitle, children }) {
     <Screen centered>
       <Animated.View testID="entry-page" style={[styles.page, { opacity }]}>
         <Stack gap="sm" style={styles.heading}>
-          <IconBadge icon={icon} tone={tone} size={72} />
+          {icon ? <IconBadge icon={icon} tone={tone} size={72} /> : <AppMark />}
           <Text variant="display" center role="heading" style={styles.title}>
             {title}
           </Text>

@@ -42,6 +42,10 @@ export function UnlockCard({ onAttempt, refusal, submitLabel }) {
           message={`${cause} ${wayOut(refusal, lock)}`}
         />
       )}
+      {/* Above the field, where the keyboard cannot hide it. */}
+      {triesLeft < MAX_ATTEMPTS && (
+        <Notice tone={triesLeft > 2 ? 'warning' : 'danger'} message={triesWarning(triesLeft)} />
+      )}
       {askPassword && (
         <PasswordEntry
           error={wrongPassword ? cause : null}
@@ -58,9 +62,6 @@ export function UnlockCard({ onAttempt, refusal, submitLabel }) {
           busy={trying === 'biometric'}
           onPress={() => attempt()}
         />
-      )}
-      {triesLeft < MAX_ATTEMPTS && (
-        <Notice tone={triesLeft > 2 ? 'warning' : 'danger'} message={triesWarning(triesLeft)} />
       )}
     </Card>
   );

@@ -21,7 +21,7 @@ function methodsFor({ name, icon, obstacle }) {
   ];
   const byPassword = {
     title: 'Use a password',
-    subtitle: 'Type it each time you open the app.',
+    subtitle: 'Type it to open the app.',
     icon: 'key',
     password: true,
   };

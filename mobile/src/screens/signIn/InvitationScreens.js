@@ -52,7 +52,7 @@ export function InvitationFailedScreen() {
     <EntryPage
       icon={mayRetry ? 'cloud-offline-outline' : 'mail-unread-outline'}
       tone="warning"
-      title="Invitation not opened"
+      title={mayRetry ? 'Not signed in yet' : 'Link not valid'}
       subtitle={causeOf(notice)}
     >
       <Card>

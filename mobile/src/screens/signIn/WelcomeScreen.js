@@ -16,7 +16,7 @@ export function WelcomeScreen() {
   const busy = phase === 'signingIn';
   const elsewhere = server !== defaultServer;
   return (
-    <EntryPage icon="flash" title="Welcome" subtitle="Your meters and bills, at a glance.">
+    <EntryPage title="Welcome" subtitle="Your meters and bills, at a glance.">
       <Card>
         {notice && <Reason notice={notice} />}
         {elsewhere && (

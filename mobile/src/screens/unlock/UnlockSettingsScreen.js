@@ -19,10 +19,7 @@ export function UnlockSettingsScreen({ navigation }) {
   // Someone who is handed the open app must not be able to make it theirs.
   const [proof, setProof] = useState({ given: !hasLock(lock) });
 
-  async function prove(password) {
-    const { key, refusal } = await proveIdentity(password);
-    setProof({ given: Boolean(key), refusal });
-  }
+  const prove = async (password) => setProof(await proveIdentity(password));
 
   function finish() {
     showToast('Unlock method changed.');

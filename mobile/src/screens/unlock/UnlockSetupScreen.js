@@ -5,6 +5,7 @@ import { Button, Text } from '../../shared/ui';
 
 export function UnlockSetupScreen() {
   const user = useUser();
+  const accountTab = user.role === 'operator' ? 'More' : 'Account';
   return (
     <EntryPage
       icon="checkmark"
@@ -16,6 +17,7 @@ export function UnlockSetupScreen() {
         <Button label="Skip for now" variant="plain" onPress={chooseNoLock} />
         <Text variant="secondary" center>
           If you skip, nothing is saved on this device and you sign in each time.
+          {!user.hasPassword && ` For that, set an organisation password under ${accountTab}.`}
         </Text>
       </MethodChooser>
     </EntryPage>

@@ -12,10 +12,11 @@ import { lockOf, readSecrets, storeSession, writeLockRecord } from './vault';
 async function store(account, record) {
   // The token is already there, and may be newer than the one in this tab's memory.
   if (account.stored) return writeLockRecord(record);
-  await markInstalled();
-  await startStoring(account);
   try {
+    await markInstalled();
+    // The token first: a renewal looks for it there as soon as the account counts as stored.
     await storeSession(account, record);
+    await startStoring(account);
   } catch (error) {
     await stopStoring(account);
     throw error;

@@ -13,9 +13,9 @@ export const randomText = (bytes) => fromByteArray(getRandomValues(new Uint8Arra
 
 export const newKey = () => randomText(32);
 
-export async function encrypt(key, bytes) {
+export async function encrypt(key, bytes, format = 'bytes') {
   const sealed = await aesEncryptAsync(bytes, await AESEncryptionKey.import(key, 'base64'));
-  return sealed.combined();
+  return sealed.combined(format);
 }
 
 /** Null where the key is not the one that sealed the bytes, or they were changed. */
@@ -28,8 +28,7 @@ export async function decrypt(key, bytes) {
   }
 }
 
-export const encryptText = async (key, text) =>
-  fromByteArray(await encrypt(key, new TextEncoder().encode(text)));
+export const encryptText = (key, text) => encrypt(key, new TextEncoder().encode(text), 'base64');
 
 export async function decryptText(key, sealed) {
   if (!sealed || sealed.length % 4 !== 0) return null;

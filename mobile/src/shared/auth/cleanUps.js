@@ -1,11 +1,21 @@
+// A clean-up that needs the network carries on by itself after this, and holds nobody up.
+const PATIENCE_MS = 3000;
+
 function registry() {
   const tasks = new Set();
   const add = (task) => {
     tasks.add(task);
     return () => tasks.delete(task);
   };
-  // One that fails must not keep the others from erasing their part.
-  const run = () => Promise.allSettled([...tasks].map(async (task) => task()));
+  async function run() {
+    let timer;
+    await Promise.race([
+      // One that fails must not keep the others from erasing their part.
+      Promise.allSettled([...tasks].map(async (task) => task())),
+      new Promise((resolve) => (timer = setTimeout(resolve, PATIENCE_MS))),
+    ]);
+    clearTimeout(timer);
+  }
   return [add, run];
 }
 

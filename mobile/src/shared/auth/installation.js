@@ -5,8 +5,13 @@ import { defaultServer } from '../config/server';
 const MARKER = 'emc.installed';
 const SERVER = 'emc.server';
 
-/** The iOS keychain outlives an uninstall and this marker does not, which tells a reinstall. */
+/**
+ * A stored session counts only with this marker. The iOS keychain outlives an uninstall and the
+ * marker does not, which tells a reinstall. It also voids a session that the keychain failed to erase.
+ */
 export const markInstalled = () => AsyncStorage.setItem(MARKER, '1');
+
+export const removeMarker = () => AsyncStorage.removeItem(MARKER);
 
 export const isMarkedInstalled = async () => (await AsyncStorage.getItem(MARKER)) !== null;
 

@@ -1,3 +1,4 @@
+import { runLockCleanUps } from './cleanUps';
 import { returnFromHostedPage } from './device/hostedPage';
 import { takeLaunchLink, watchLinks } from './device/links';
 import { isMarkedInstalled, recallServer, rememberServer } from './installation';
@@ -32,6 +33,8 @@ async function findSession() {
 }
 
 async function launch() {
+  // An app that was killed while open had no chance to run these.
+  runLockCleanUps();
   const link = await takeLaunchLink();
   receiveLink(link);
   // A keychain that cannot be read just now is no reason to erase it.

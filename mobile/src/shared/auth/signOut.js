@@ -1,16 +1,15 @@
 import { runWipeCleanUps } from './cleanUps';
+import { removeMarker } from './installation';
 import { closeAccount, currentAccount } from './openAccount';
 import { revokeSession } from './requests';
 import { eraseSealedStorage } from './sealedStorage';
 import { send } from './sessionStore';
 import { eraseVault, readLockRecord } from './vault';
 
-export const eraseData = () => Promise.allSettled([eraseSealedStorage(), runWipeCleanUps()]);
-
 /** The keys go first: if the app is killed midway, what is left cannot be read. */
 export async function wipeDevice() {
-  await eraseVault();
-  await eraseData();
+  await Promise.allSettled([eraseVault(), removeMarker()]);
+  await Promise.allSettled([eraseSealedStorage(), runWipeCleanUps()]);
 }
 
 /** Leaves nothing of the account here. The server is told, but never waited for. */

@@ -1,10 +1,9 @@
-import { runLockCleanUps } from './cleanUps';
 import { exclusively } from './device/keychain';
 import { assertStillOpen, requireAccount, SessionEndedError } from './openAccount';
 import { exchangeRefreshToken } from './requests';
 import { sealedStorage } from './sealedStorage';
 import { send, useSession } from './sessionStore';
-import { endSession, eraseData } from './signOut';
+import { endSession } from './signOut';
 import { readSecrets, updateSecrets } from './vault';
 
 const USER = 'user';
@@ -20,20 +19,12 @@ export function holdAccessToken(account, answer) {
   account.access = { token: answer.access_token, usableUntil };
 }
 
-/** Takes in a newer record of the signed-in user. */
+/** Takes in a newer record of the signed-in user. A change of role ends the session instead. */
 export async function updateUser(user) {
-  const account = requireAccount();
-  const before = useSession.getState().user;
-  if (JSON.stringify(user) === JSON.stringify(before)) return;
-  if (user.role !== before?.role || user.tenantId !== before?.tenantId) {
-    // What was cached for the old role is not theirs to see in the new one.
-    account.memory.clear();
-    await runLockCleanUps();
-    await eraseData();
-    assertStillOpen(account);
-  }
+  if (JSON.stringify(user) === JSON.stringify(useSession.getState().user)) return;
   send('RENEWED', { user });
-  await storeUser(user);
+  // On a full disk the older record stays, which still unlocks.
+  await storeUser(user).catch(() => {});
 }
 
 async function refused(account) {

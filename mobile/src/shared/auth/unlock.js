@@ -54,7 +54,7 @@ async function attempt(password) {
 }
 
 /** One counted attempt, by the app password or, with none given, by the biometric prompt. */
-export async function proveIdentity(password) {
+async function releaseKey(password) {
   const result = await exclusively('attempt', () => attempt(password)).catch(() => ({
     refusal: 'storageFailed',
   }));
@@ -62,7 +62,13 @@ export async function proveIdentity(password) {
   return result;
 }
 
-async function openStoredSession({ id, key }) {
+/** Asks for the present way to unlock while the app is open. Failures count as they do at launch. */
+export async function proveIdentity(password) {
+  const { key, refusal } = await releaseKey(password);
+  return { given: Boolean(key), refusal };
+}
+
+async function openStoredSession(id, key) {
   const secrets = await readSecrets(key);
   if (secrets) openAccount({ id, key, ...secrets, stored: true });
   const user = await readStoredUser();
@@ -73,9 +79,7 @@ async function openStoredSession({ id, key }) {
 /** Needs no network: the first request renews the session. */
 export async function unlock(password) {
   if (!send('UNLOCK_STARTED')) return;
-  const fail = (reason) => send('UNLOCK_FAILED', { notice: { reason } });
-  const result = await proveIdentity(password);
-  if (result.key)
-    await openStoredSession(result).catch(() => endSession({ reason: 'sessionLost' }));
-  else if (result.refusal) fail(result.refusal);
+  const { id, key, refusal } = await releaseKey(password);
+  if (refusal) send('UNLOCK_FAILED', { notice: { reason: refusal } });
+  if (key) await openStoredSession(id, key).catch(() => endSession({ reason: 'sessionLost' }));
 }

@@ -38,7 +38,7 @@ async function writeSecrets({ key, server, refreshToken, joinedBy }) {
   await keychain.write(SECRETS, await encryptText(key, secrets));
 }
 
-/** The lock record goes last: until it is there, a launch finds no session and clears the rest. */
+/** The lock record goes last: until it is there, a launch finds no session. */
 export const storeSession = (account, record) =>
   exclusively('vault', async () => {
     await writeSecrets(account);

@@ -1,4 +1,4 @@
-import { isRunningInExpoGo } from 'expo';
+import Constants, { ExecutionEnvironment } from 'expo-constants';
 import * as Linking from 'expo-linking';
 import { newAuthRequest, unfinishedSignIn } from '../authRequest';
 
@@ -6,7 +6,8 @@ const REDIRECT_URI = 'org.energycompanion.app://oauth';
 
 /** Shows the page in the system's browser, and gives its grant, or null where the user backs out. */
 export async function openHostedPage(server) {
-  const redirectUri = isRunningInExpoGo() ? Linking.createURL('oauth') : REDIRECT_URI;
+  const inExpoGo = Constants.executionEnvironment === ExecutionEnvironment.StoreClient;
+  const redirectUri = inExpoGo ? Linking.createURL('oauth') : REDIRECT_URI;
   const { request, page } = await newAuthRequest(server, redirectUri);
   const result = await request.promptAsync(page, { preferEphemeralSession: true });
   if (result.type === 'error') throw unfinishedSignIn();
