@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { testInstallation } from '../testing/installation.js';
 import { testApi } from '../testing/testApi.js';
 import { assertSameRows, rowReader } from './testing/allRows.js';
 import { arbitraryRequest } from './testing/arbitraryRequests.js';
 import { busyHarbour, NOW } from './testing/busyHarbour.js';
 import { exampleRequest, routeTable, send } from './testing/routeTable.js';
+import { steadyHarbour } from './testing/steadyHarbour.js';
 
 // For a longer search: EMC_FUZZ_RUNS=1000 EMC_FUZZ_SEED=2 node --test server/operations/badInput.test.js
 const SEARCH = {
@@ -62,4 +64,19 @@ test('any request to any route', async (t) => {
       assert.ok(statusCode < 500, `${route.name}: ${platform.logged.at(-1)}`);
     }
   });
+});
+
+test('a body that would swell when parsed is refused, by a server with little memory', async (t) => {
+  const { platform, serve } = await testInstallation(t);
+  const { key, call } = await steadyHarbour(platform, 1);
+  const server = await serve({ env: { NODE_OPTIONS: '--max-old-space-size=150' } });
+  for (const items of [`${'{},'.repeat(5e6)}{}`, '['.repeat(7e6) + ']'.repeat(7e6)]) {
+    const { status } = await fetch(`${server.url}/api/ingest`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${key}`, 'content-type': 'application/json' },
+      body: `{"readings": [${items}]}`,
+    });
+    assert.equal(status, 413);
+  }
+  assert.equal((await call(server, '/dashboard')).status, 200);
 });

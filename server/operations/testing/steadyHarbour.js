@@ -53,6 +53,7 @@ export async function steadyHarbour(platform, tenantCount) {
   await signIn();
   return {
     site,
+    key,
     signIn,
     serials: document.meters.map((meter) => meter.serial),
     ingest: (server, readings) => callApi(server, key, '/ingest', { readings }),
