@@ -28,11 +28,14 @@ export async function listAlarms(platform, orgId, { state, siteId, meterId, rule
 }
 
 /** Those already acknowledged or cleared stay as they are. Gives all of them as they now stand. */
-export async function acknowledgeAlarms(platform, { orgId, name }, ids) {
+export async function acknowledgeAlarms(platform, { orgId, name }, ids, { refusesCleared } = {}) {
   const alarms = await changeAlarms(platform, orgId, async (trx) => {
     const chosen = alarmsOf(trx, orgId).where('id', 'in', ids);
     const found = await chosen.execute();
     if (found.length < new Set(ids).size) throw notFound('Alarm');
+    if (refusesCleared && found.some((alarm) => alarm.state === 'cleared')) {
+      throw conflict('This alarm has already cleared.', 'alarm_cleared');
+    }
     const active = found.filter((alarm) => alarm.state === 'active');
     await touchSites(trx, active);
     await markAcknowledged(trx, active, name, platform.now());
@@ -41,8 +44,5 @@ export async function acknowledgeAlarms(platform, { orgId, name }, ids) {
   return present(platform, orgId, alarms);
 }
 
-export async function acknowledgeAlarm(platform, actor, id) {
-  const [alarm] = await acknowledgeAlarms(platform, actor, [id]);
-  if (alarm.state === 'cleared') throw conflict('This alarm has already cleared.', 'alarm_cleared');
-  return alarm;
-}
+export const acknowledgeAlarm = async (platform, actor, id) =>
+  (await acknowledgeAlarms(platform, actor, [id], { refusesCleared: true }))[0];
