@@ -29,8 +29,9 @@ export const test = base.extend({
 
   /** An empty server for this test alone. */
   async standIn({ workerStandIn }, use) {
-    await use(workerStandIn);
+    // Beforehand, since afterwards a page that is still loading would lose its server.
     await workerStandIn.reset();
+    await use(workerStandIn);
   },
 
   /** The demo organisation, shared between tests. One that changes it seeds its own `standIn`. */
