@@ -42,7 +42,7 @@ export const moveInSchema = object({
   tenantName: optionalText(200).when('tenantId', ([tenantId], name) =>
     tenantId ? name : name.required('Enter the name for their bills, or choose a tenant.'),
   ),
-  email,
+  email: email.when('tenantId', ([tenantId], own) => (tenantId ? own.transform(() => null) : own)),
   tariffId: optionalText(100),
   from: dateOrTime.required('Enter the first day.'),
   to: dateOrTime,

@@ -41,7 +41,7 @@ async function harbourOn(t) {
   };
 }
 
-const chandlery = (more) => ({ tenant: 'chandlery', from: '2024-01-01', ...more });
+const chandlery = (more) => ({ tenant: 'chandlery', from: '2020-01-01', ...more });
 
 test('running the same document again changes nothing, also twice at once', async (t) => {
   const platform = await testPlatform(t);
@@ -82,7 +82,7 @@ test('a plain "to" is the last day occupied, and a time is that instant', async 
     to: '2024-07-01T12:00:00+02:00',
   });
   const edges = (await meter('E-1')).stays.flatMap(({ startsAt, endsAt }) => [startsAt, endsAt]);
-  const expected = ['2024-01-01T00:00', '2024-06-10T23:00', '2024-06-11T08:30', '2024-07-01T10:00'];
+  const expected = ['2020-01-01T00:00', '2024-06-10T23:00', '2024-06-11T08:30', '2024-07-01T10:00'];
   assert.deepEqual(
     edges,
     expected.map((time) => Date.parse(`${time}Z`)),
@@ -95,15 +95,15 @@ test('an old file never reopens a stay, whether it gave no end or a later one', 
   await occupy(chandlery({ to: '2024-06-10' }));
   for (const old of [chandlery(), chandlery({ to: null }), chandlery({ to: '2024-12-31' })]) {
     assert.match((await occupy(old)).notes[0], /has since been ended/);
-    assert.deepEqual(await stays(), [['2024-01-01', '2024-06-10']]);
+    assert.deepEqual(await stays(), [['2020-01-01', '2024-06-10']]);
   }
   await occupy(chandlery({ to: '2024-06-20' }));
-  assert.deepEqual(await stays(), [['2024-01-01', '2024-06-20']]);
+  assert.deepEqual(await stays(), [['2020-01-01', '2024-06-20']]);
 });
 
 const meters = (...list) => ({ meters: list });
 const charge = (one, version) => ({
-  tariffs: [{ ref: 't', versions: [{ from: '2024-01-01', charges: [one], ...version }] }],
+  tariffs: [{ ref: 't', versions: [{ from: '2020-01-01', charges: [one], ...version }] }],
 });
 const peak = (when) =>
   charge({
@@ -121,6 +121,17 @@ const REFUSALS = [
   [meters({ serial: 'E-1', multiplier: 0 }), /more than 0/],
   [meters({ serial: 'E-1', mqtt: { device: 'tasmota', topic: 'a', chanel: 1 } }), /chanel/],
   [meters({ serial: 'E-1' }, { serial: 'E-1' }), /given twice/],
+  [meters({ serial: 'e-1', ...place }), /differ only in case/],
+  [
+    meters({
+      serial: 'W',
+      ...place,
+      kind: 'water',
+      unit: 'l',
+      mqtt: { device: 'tasmota', topic: 'a' },
+    }),
+    /sends kWh/,
+  ],
   [meters({ serial: 'N', site: 'north' }), /is new, so it needs: building, floor, kind, unit/],
   [meters({ serial: 'N', ...place, site: 'south' }), /no site "south". The sites are: north/],
   [meters({ serial: 'N', ...place, unit: 'm3' }), /electric meters cannot count in m3/],
@@ -142,9 +153,9 @@ const REFUSALS = [
     /same site/,
   ],
   [meters({ serial: 'E-1', occupancy: [{ tenant: 'cafe', from: '2024-06-01' }] }), /overlap/],
-  [meters({ serial: 'E-1', occupancy: [chandlery(), chandlery()] }), /two stays from 2024-01-01/],
+  [meters({ serial: 'E-1', occupancy: [chandlery(), chandlery()] }), /two stays from 2020-01-01/],
   [
-    meters({ serial: 'E-1', occupancy: [chandlery({ to: '2023-01-01' })] }),
+    meters({ serial: 'E-1', occupancy: [chandlery({ to: '2019-01-01' })] }),
     /ends before it starts/,
   ],
   [meters({ serial: 'E-1', occupancy: [chandlery({ tariff: 'gold' })] }), /no tariff "gold"/],
@@ -199,5 +210,5 @@ test("correcting a site's zone moves its days, and its stays keep their dates", 
   document.sites[0].timeZone = 'Asia/Tokyo';
   await applySetup(platform, document);
   assert.deepEqual(await days(), { '2024-08-02': 3 });
-  assert.deepEqual(await stays(), [['2024-01-01', null]]);
+  assert.deepEqual(await stays(), [['2020-01-01', null]]);
 });

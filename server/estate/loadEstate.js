@@ -17,7 +17,9 @@ function link(organisation, rows) {
   for (const tariff of tariffs.values()) tariff.versions = JSON.parse(tariff.versions);
   for (const tenant of tenants.values()) tenant.stays = [];
   for (const site of sites.values()) {
-    delete site.readingsRevision; // It moves on without this copy.
+    // These move on without this copy.
+    delete site.readingsRevision;
+    delete site.alarmsRevision;
     Object.assign(site, { calendar: calendarOf(site.timeZone), buildings: [], meters: [] });
   }
   for (const building of buildings.values()) {

@@ -11,7 +11,7 @@ const spare = {
   unit: 'kWh',
 };
 
-/** E-1 and E-2 are let from 2024-01-01. V-1 is vacant, and so is MAIN, upstream of E-2. */
+/** E-1 and E-2 are let from 2020-01-01. V-1 is vacant, and so is MAIN, upstream of E-2. */
 async function marina(t) {
   const api = await testApi(t);
   const document = harbour();
@@ -57,7 +57,7 @@ test("one tenant moves out and a new one in, on the site's clocks", async (t) =>
     ]),
     [
       ['Sea Légs', 'current', '2024-06-11 14:30', null, 'standard'],
-      ['The chandlery', 'past', '2024-01-01', '2024-06-10', 'standard'],
+      ['The chandlery', 'past', '2020-01-01', '2024-06-10', 'standard'],
     ],
   );
   assert.equal((await itemsAt('/tenants?search=sea'))[0].ref, 'sea-légs');
@@ -69,8 +69,8 @@ test('a refused move leaves no stay and no new tenant', async (t) => {
   const { itemsAt, staysOn, moveIn } = await marina(t);
   const from = '2024-06-01';
   for (const [serial, body, status, message] of [
-    ['E-1', { from }, 409, /Two stays overlap: The chandlery on E-1/],
-    ['MAIN', { from }, 409, /MAIN is upstream of E-2/],
+    ['E-1', { from }, 409, /overlaps The chandlery on E-1/],
+    ['MAIN', { from }, 409, /The cafe on E-2 .* measures the same use/],
     ['V-1', { from, to: '2024-05-30' }, 400, /last day is before the first/],
     ['V-1', { from: '2024-02-30' }, 400, /Write it as/],
     ['V-1', { from: '2024-03-31 01:30' }, 400, /did not occur in Europe\/London/],
@@ -105,7 +105,7 @@ test('a correction changes only what it gives, and a stay can be reopened or rem
     return [from, to, tariffRef];
   };
   assert.deepEqual(await change({ to: '2024-06-10', tariffId: null }), [
-    '2024-01-01',
+    '2020-01-01',
     '2024-06-10',
     null,
   ]);
@@ -190,4 +190,21 @@ test("another organisation's records are not found, and a tenant may change noth
   assert.equal((await moveIn('V-1', { from, tenantId: theirs.tenantId })).status, 404);
   const onTheirTariff = { from, tenantId: stay.tenantId, tariffId: theirs.tariffId };
   assert.equal((await moveIn('V-1', onTheirTariff)).status, 404);
+});
+
+test('a removed stay is credited, and the currency stays once a month is approved', async (t) => {
+  const { document, setUp, operator, at, itemsAt, staysOn } = await marina(t);
+  await operator.post(await at('E-1', 'reads'), { at: '2024-06-01', register: 0 });
+  await operator.post(await at('E-1', 'reads'), { at: '2024-07-01', register: 100 });
+  const draft = async (period) => (await operator.post('/billing-runs', { period })).body;
+  const { id, version, checks } = await draft('2024-06');
+  const acknowledge = checks.map((check) => check.id);
+  await operator.post(`/billing-runs/${id}/approve`, { version, acknowledge });
+
+  await operator.delete(`/stays/${(await staysOn('E-1'))[0].id}`);
+  const bills = await itemsAt(`/billing-runs/${(await draft('2024-07')).id}/bills`);
+  assert.equal(bills.find(({ tenantName }) => tenantName === 'The chandlery').total, -25);
+
+  document.organisation.currency = 'EUR';
+  await assert.rejects(setUp(document), /approved in GBP, so the currency must stay/);
 });

@@ -52,8 +52,7 @@ export async function applySetupFile(platform, file, { org, progress = () => {} 
   const text = new TextDecoder().decode(await readInputFile(file, LARGEST_MB));
   const size = text.length / BYTES_A_RECORD;
   progress(`Reading ${file}`, size);
-  const parsed = parseYaml(text);
-  const document = documentIn(file, parsed);
+  const document = documentIn(file, parseYaml(text));
   const ref = document?.organisation?.ref;
   if (org && ref && org !== ref) throw invalid(`${file}: it sets up "${ref}", not "${org}".`);
   progress('Checking and saving', size);
@@ -61,7 +60,9 @@ export async function applySetupFile(platform, file, { org, progress = () => {} 
     return await applySetup(platform, document, { baseDir: path.dirname(file) });
   } catch (error) {
     if (!(error instanceof SetupRefusal)) throw error;
-    const placeOf = (one) => `${file}, line ${parsed.lineAt(offsetOfPath(parsed.tree, one.path))}`;
+    // The tree is many times the file's size, so it is parsed again rather than held meanwhile.
+    const { tree, lineAt } = parseYaml(text);
+    const placeOf = (one) => `${file}, line ${lineAt(offsetOfPath(tree, one.path))}`;
     throw invalid(listProblems(error.problems, placeOf));
   }
 }

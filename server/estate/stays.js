@@ -36,7 +36,10 @@ function refuseClash(stay) {
   }
   stay.meter.stays.sort((a, b) => a.startsAt - b.startsAt);
   const clash = withDownstream(stay.meter).map(clashOn).find(Boolean);
-  if (clash) throw conflict(clash.message, 'stay_clash');
+  if (!clash) return;
+  const other = clash.stays.find((one) => one !== stay);
+  const why = other.meter === stay.meter ? '' : ', which measures the same use';
+  throw conflict(`This overlaps ${describeStay(other)}${why}. End that stay first.`, 'stay_clash');
 }
 
 const tariffIn = (estate, id) => (id ? found(estate.tariffs, id, 'Tariff') : null);

@@ -18,7 +18,7 @@ const SAME_METER = {
     'Serial No.;Site;Building;Floor;Type;Unit;Multiplier;Tenant;Tariff;Move in;Move out;Notes',
     '="007";North Marina;Quay;Deck;Electricity;KWH;1,5;Puffin;Standard;01.06.2024;14.06.2024;x',
     ';;;;',
-    '007;NORTH;quay;Deck;electricity;kwh;1,5;The Cafe;standard;15.06.2024;;',
+    '007;NORTH;quay;Deck;electricity;kwh;1,5;The Cafe;standard;15.06.2024;-;',
     'Total;;;;;;3',
   ].join('\r\n'),
   'dates with midnight added': sheet(

@@ -38,9 +38,10 @@ async function storedUse(trx, meter, { from, to }) {
 async function store(platform, { id, orgId }, found, dryRun) {
   const trx = await platform.db.startTransaction().execute();
   try {
+    // A swap may have been recorded while the file was being read.
     const meter = (await platform.estates.get(orgId, trx)).meters.get(id);
-    const readings = found.readings.map((reading) => ({ ...reading, meter }));
-    const counts = await storeReadings(platform, readings, { trx });
+    for (const reading of found.readings) reading.meter = meter;
+    const counts = await storeReadings(platform, found.readings, { trx });
     const use = await storedUse(trx, meter, found);
     await (dryRun ? trx.rollback() : trx.commit()).execute();
     return { ...counts, ...use };

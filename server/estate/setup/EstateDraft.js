@@ -19,6 +19,7 @@ const COLUMNS = {
 const stored = (value) =>
   typeof value === 'object' && value !== null ? JSON.stringify(value) : (value ?? null);
 const byRef = (records) => indexBy(records.values(), (record) => record.ref);
+const foldRef = (ref) => ref.toLowerCase();
 const placeKey = (parent, name) => `${parent.id} ${name.toLowerCase()}`;
 
 export function requireKeys(given, keys, subject) {
@@ -35,6 +36,7 @@ export class EstateDraft {
   /** For each table, the records touched and whether each is "created" or "updated". */
   #touched = Object.fromEntries(Object.keys(COLUMNS).map((table) => [table, new Map()]));
   #places = new Map();
+  #refs = {};
 
   constructor(estate) {
     this.orgId = estate.organisation.id;
@@ -53,6 +55,16 @@ export class EstateDraft {
     const record = { id: newId(), ...fields };
     this.#touched[table].set(record, 'created');
     return record;
+  }
+
+  /** A site, tenant, tariff or meter. A ref that only looks new would split one record in two. */
+  add(table, ref, fields) {
+    this.#refs[table] ??= indexBy(this[table].keys(), foldRef);
+    const lookalike = this.#refs[table].get(foldRef(ref));
+    if (lookalike)
+      throw invalid(`"${ref}" and "${lookalike}" differ only in case. Use one spelling.`);
+    this.#refs[table].set(foldRef(ref), ref);
+    return this[table].set(ref, this.create(table, fields)).get(ref);
   }
 
   /** Sets the columns that `fields` gives, and answers which of them changed. */

@@ -13,8 +13,7 @@ function createMeter(draft, given) {
   const { serial } = given;
   requireKeys(given, ['site', 'building', 'floor', 'kind', 'unit'], `Meter "${serial}"`);
   const defaults = { name: serial, direction: 'import', multiplier: 1, stays: [], swaps: [] };
-  draft.meters.set(serial, draft.create('meters', { serial, ...defaults }));
-  return draft.meters.get(serial);
+  return draft.add('meters', serial, { serial, ...defaults });
 }
 
 /** Stored readings are in the meter's unit and its site's days, so those cannot change under them. */

@@ -25,7 +25,7 @@ export function mergeSite(draft, given) {
   if (!site) {
     requireKeys(given, ['name', 'type', 'timeZone'], `Site "${ref}"`);
     const calendar = calendarOf(timeZone);
-    draft.sites.set(ref, draft.create('sites', { ref, name, type, timeZone, calendar }));
+    draft.add('sites', ref, { ref, name, type, timeZone, calendar });
   } else if (draft.update('sites', site, { name, type, timeZone }).includes('timeZone')) {
     moveToZone(draft, site);
   }
@@ -37,7 +37,7 @@ export function mergeTenant(draft, given) {
     draft.update('tenants', tenant, given);
   } else {
     requireKeys(given, ['name'], `Tenant "${given.ref}"`);
-    draft.tenants.set(given.ref, draft.create('tenants', given));
+    draft.add('tenants', given.ref, given);
   }
 }
 
@@ -49,6 +49,6 @@ export function mergeTariff(draft, given) {
     draft.update('tariffs', tariff, { versions });
   } else {
     requireKeys(given, ['versions'], `Tariff "${given.ref}"`);
-    draft.tariffs.set(given.ref, draft.create('tariffs', { ref: given.ref, versions }));
+    draft.add('tariffs', given.ref, { ref: given.ref, versions });
   }
 }

@@ -5,6 +5,7 @@ import { isTotalLabel, refuseOverflow } from '../table/readTable.js';
 
 const NUMBER_COLUMNS = ['multiplier', 'wrapsAt', 'x', 'y'];
 const DATE_COLUMNS = ['from', 'to'];
+const LEFT_BLANK = /^(|-+|–|—|n\/a)$/i;
 const SHORTENED_NUMBER = /^\d[.,]\d+E\+\d+$/i;
 
 /** A date as the setup file writes it. */
@@ -48,7 +49,9 @@ export function readMeterRows(table, { header, indexes }, estate, options) {
   const records = [];
   for (const row of table.rows.filter(({ number }) => number > header.number)) {
     const fields = {};
-    for (const [key, index] of indexes) if (row.cells[index]) fields[key] = row.cells[index];
+    for (const [key, index] of indexes) {
+      if (!LEFT_BLANK.test(row.cells[index] ?? '')) fields[key] = row.cells[index];
+    }
     const repeatsHeader = fields.serial === header.cells[indexes.get('serial')];
     if (repeatsHeader || isLabel(row, fields, estate)) continue;
     refuseOverflow(table, header, row);

@@ -77,7 +77,8 @@ function timeColumns(headings, shapes, { as, time, stamp = 'start' }) {
   return headings.theOnly(choices, {
     subject: 'dates',
     option: '--time',
-    ifNone: "They should look like 2024-06-30 14:00, and not be a spreadsheet's day numbers.",
+    ifNone:
+      "They should look like 2024-06-30 14:00 or 1719756000. A spreadsheet's day numbers must be formatted as dates.",
   });
 }
 

@@ -20,27 +20,35 @@ function shareOut(rows, [earlier, later]) {
   }
 }
 
-/** Gives each entry its instant, `at`. Entries are taken oldest first. */
-function resolveClocks(table, entries, { calendar, stamp }) {
-  const local = entries.filter(({ offset }) => offset === null);
-  const sameClock = groupBy(local, ({ clock }) => clock);
+/** The instants that `count` rows with this clock time can mean. */
+function instantsFor(clock, count, { calendar, stamp }) {
+  const instants = instantsOfClock(calendar, clock);
+  if (stamp !== 'end' || instants.length >= count) return instants;
+  // An interval that ends as the clocks change may be stamped by the old clock.
+  const byOldClock = instantsOfClock(calendar, clock - 1).map((at) => at + 1);
+  return byOldClock.length > instants.length ? byOldClock : instants;
+}
+
+/** Gives each entry its instant, `at`, where it has one. Entries are taken oldest first. */
+function resolveClocks(table, entries, options) {
+  for (const entry of entries) {
+    const { clock, offset } = entry;
+    const instants = offset === null ? instantsFor(clock, 2, options) : [clock - offset];
+    if (instants.length === 1) [entry.at] = instants;
+  }
+  const doubtful = entries.filter(({ at }) => at === null);
+  const sameClock = groupBy(doubtful, ({ clock }) => clock);
   let previous = -Infinity;
   for (const entry of entries) {
-    if (entry.offset !== null) entry.at = entry.clock - entry.offset;
-    if (entry.at === undefined) {
+    if (entry.at === null) {
       const rows = sameClock.get(entry.clock);
-      let instants = instantsOfClock(calendar, entry.clock);
-      if (stamp === 'end' && instants.length < rows.length) {
-        // An interval that ends as the clocks change may be stamped by the old clock.
-        const byOldClock = instantsOfClock(calendar, entry.clock - 1).map((at) => at + 1);
-        if (byOldClock.length > instants.length) instants = byOldClock;
-      }
+      const instants = instantsFor(entry.clock, rows.length, options);
       if (instants.length === 0 && entry.value !== null) {
-        const cause = `${entry.text} did not occur in ${calendar.timeZone}, where the clocks went forward. If the file's clock never changes, give its zone, such as --zone UTC.`;
+        const cause = `${entry.text} did not occur in ${options.calendar.timeZone}, where the clocks went forward. If the file's clock never changes, give its zone, such as --zone UTC.`;
         throw table.refuse(entry.row, cause);
       }
       if (instants.length === 2 && rows.length > 1) shareOut(rows, instants);
-      else entry.at = instants.find((at) => at > previous) ?? instants[0];
+      else entry.at = instants.find((at) => at > previous) ?? instants[0] ?? null;
     }
     previous = entry.at ?? previous;
   }
@@ -63,9 +71,7 @@ export function placeInTime(table, columns, entries, options, skipped) {
   const oldestFirst = runsBackwards(entries) ? entries.toReversed() : entries;
   resolveClocks(table, oldestFirst, options);
   const placed = [];
-  for (const entry of oldestFirst
-    .filter(({ at }) => at !== undefined)
-    .sort((a, b) => a.at - b.at)) {
+  for (const entry of oldestFirst.filter(({ at }) => at !== null).sort((a, b) => a.at - b.at)) {
     const kept = placed.at(-1);
     if (kept?.at !== entry.at) placed.push(entry);
     else if (kept.value === null) placed[placed.length - 1] = entry;

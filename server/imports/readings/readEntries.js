@@ -16,7 +16,7 @@ function timedRows(table, { header, time, value, where }, skipped) {
     const amidReadings = row.number >= first?.number && row.number <= last?.number;
     const isLabel = amidReadings
       ? row.cells.some(isTotalLabel) || parts[0] === header?.cells[time[0]] || !valueText
-      : !/^\d/.test(parts[0]) || !looksLikeValue(valueText) || row.cells.some(isTotalLabel);
+      : !/^\p{Nd}/u.test(parts[0]) || !looksLikeValue(valueText) || row.cells.some(isTotalLabel);
     if (isLabel && !hasDate(row)) skipped.text += 1;
     else if (!where.every(({ index, start }) => row.cells[index]?.toLowerCase().startsWith(start)))
       skipped.filtered += 1;
@@ -49,6 +49,6 @@ export function readEntries(table, columns, options, skipped) {
       const like = `12${mark}5`;
       throw table.refuse(row, `"${valueText}" is not a number of ${options.unit}, like ${like}.`);
     }
-    return { row, text, clock: time.clock, offset: time.offset, value };
+    return { row, text, clock: time.clock, offset: time.offset, at: null, value };
   });
 }

@@ -18,6 +18,7 @@ function asRegisters(table, placed, meter, { unit, zeros }, skipped) {
   return {
     entries,
     readings: entries.map(({ at, value }) => ({
+      meter,
       at,
       register: convertUnit(value, unit, meter.unit),
     })),
@@ -37,6 +38,7 @@ function asIntervals(table, placed, meter, options) {
   return {
     entries,
     readings: entries.map(({ start, duration }, index) => ({
+      meter,
       start,
       duration,
       value: uses[index],
@@ -51,7 +53,10 @@ function asIntervals(table, placed, meter, options) {
 function doubtsAbout({ headings, time, value }, entries, { unit, zone, calendar }) {
   const doubts = [];
   const heading = headings.textOf(value);
-  const units = heading.split(/[^\p{L}\p{N}]+/u).flatMap((word) => unitCalled(word) ?? []);
+  const units = heading
+    .replace(/\b([km]) (?=w)/i, '$1')
+    .split(/[^\p{L}\p{N}]+/u)
+    .flatMap((word) => unitCalled(word) ?? []);
   if (units.length > 0 && !units.includes(unit)) {
     doubts.push(`The column is headed "${heading}", but it was read as ${unit}. Check --unit.`);
   }
