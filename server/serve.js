@@ -4,7 +4,6 @@ import { startBillingJobs } from './billing/jobs.js';
 import { buildServer } from './http/buildServer.js';
 import { startMqttJobs } from './mqtt/jobs.js';
 import { startNoticeJobs } from './notices/jobs.js';
-import { limitJson } from './operations/limitJson.js';
 
 // Each starts its background work and gives a function that stops it.
 const JOBS = [startAccountJobs, startAlarmJobs, startBillingJobs, startMqttJobs, startNoticeJobs];
@@ -14,12 +13,7 @@ process.stderr.on('error', () => {});
 
 /** Listens and starts the background work. */
 export async function serve(platform, { host, port, prepare, jobs = JOBS }) {
-  const app = await buildServer(platform, {
-    prepare(server) {
-      limitJson(server);
-      return prepare?.(server);
-    },
-  });
+  const app = await buildServer(platform, { prepare });
   const address = await app.listen({ host, port });
   platform.settings.publicUrl ??= address;
   const stops = await Promise.all(jobs.map((start) => start(platform)));

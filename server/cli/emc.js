@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { addAccountCommands } from '../accounts/commands.js';
 import { addCrashCommand } from '../crashes/commands.js';
+import { asOutage } from '../db/outages.js';
 import { addDemoCommand } from '../demo/commands.js';
 import { addSetupCommand } from '../estate/commands.js';
 import { addImportCommands } from '../imports/commands.js';
@@ -19,7 +20,8 @@ addCrashCommand(program);
 
 try {
   await program.parseAsync();
-} catch (error) {
+} catch (thrown) {
+  const error = asOutage(thrown) ?? thrown;
   // Refusals and system errors carry a code and explain themselves; anything else is our fault.
   const message = error.code ? error.message : error.stack;
   process.stderr.write(`emc: ${message}\n`);

@@ -14,6 +14,7 @@ import { invoiceRoutes } from '../invoices/routes.js';
 import { meteringRoutes } from '../metering/routes.js';
 import { noticeRoutes } from '../notices/routes.js';
 import { answerError } from './answerError.js';
+import { buildValidator, parseJsonBodies } from './jsonBodies.js';
 import { noContent } from './schemas.js';
 import { serveWebApp } from './webApp.js';
 
@@ -86,7 +87,12 @@ async function api(app, platform) {
 
 /** The HTTP server, not yet listening. `prepare` may add hooks ahead of every route. */
 export async function buildServer(platform, { prepare } = {}) {
-  const app = Fastify({ trustProxy: platform.settings.trustProxy, bodyLimit: 256 * 1024 });
+  const app = Fastify({
+    trustProxy: platform.settings.trustProxy,
+    bodyLimit: 256 * 1024,
+    schemaController: { compilersFactory: { buildValidator } },
+  });
+  parseJsonBodies(app);
   await prepare?.(app);
   app.setErrorHandler(answerError(platform));
   await app.register(helmet, SECURITY_HEADERS);

@@ -96,6 +96,7 @@ test('a hand read is in site time, counts as use and says who entered it', async
   assert.equal(body.at, '2024-08-01T00:00:00+01:00');
   assert.equal((await site.use('2024-07-01', '2024-07-31')).total, 62);
   assert.equal((await site.operator.post(path, { at: '2031-01-01', register: 1 })).status, 400);
+  assert.equal((await site.operator.post(path, { register: null })).status, 400);
   const events = await site.platform.db.selectFrom('events').select('message').execute();
   assert.equal(events.filter(({ message }) => message.startsWith('operator entered')).length, 2);
 });
