@@ -11,7 +11,5 @@ export const RUN_STEPS = {
 export const nextStep = (status) =>
   Object.keys(RUN_STEPS).find((step) => RUN_STEPS[step].from === status) ?? null;
 
-/** The statuses in which a bill has its number and its tenant may see it. */
-export const ISSUED_STATUSES = ['published', 'sent'];
-
-export const isIssued = (status) => ISSUED_STATUSES.includes(status);
+/** Whether a bill in this status has its number, and its tenant may see it. */
+export const isIssued = (status) => status === 'published' || status === 'sent';

@@ -18,7 +18,7 @@ export const wholeBills = (db) =>
     .selectAll('bills')
     .select(['status', 'currency', 'issuer', 'issuedOn', 'dueOn', 'numberPrefix', 'document']);
 
-export function describeBill(row) {
+function describeBill(row) {
   const document = JSON.parse(row.document);
   const held = row.held === 1;
   return {
