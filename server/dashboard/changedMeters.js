@@ -11,6 +11,7 @@ const STATE = [
   'register',
   'registerAt',
   'fellAt',
+  'pastRevision',
 ];
 
 export const slotsKey = (day) => `slots${day}`;

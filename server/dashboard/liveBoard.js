@@ -26,6 +26,7 @@ class LiveBoard {
   #stampQuery;
   #revisionsQuery;
   #snapshot = null;
+  #wasAsked = false;
   #running = Promise.resolve();
   #next = null;
   #estate = null;
@@ -47,7 +48,19 @@ class LiveBoard {
   }
 
   /** A snapshot that has everything committed before this call. It never changes afterwards. */
-  async read() {
+  read() {
+    this.#wasAsked = true;
+    return this.#current();
+  }
+
+  /** Catches up ahead of the next reader, but only once for each read, so unwatched it costs nothing. */
+  async prepare() {
+    if (!this.#wasAsked) return;
+    this.#wasAsked = false;
+    await this.#current();
+  }
+
+  async #current() {
     const { db, now } = this.#platform;
     const [{ revision, siteSum }] = (await db.executeQuery(this.#stampQuery)).rows;
     const held = this.#snapshot;
@@ -103,7 +116,7 @@ class LiveBoard {
     let held = this.#sites.get(site.id);
     if (held?.frame !== frame || held.readings.isAheadOf(revisions)) {
       const days = [frame.day, frame.pastDay, ...this.#home.daysIn(site.calendar)];
-      held = { frame, readings: new SiteReadings(this.#platform.db, site, days) };
+      held = { frame, readings: new SiteReadings(this.#platform.db, site, days, frame.pastDay) };
       this.#sites.set(site.id, held);
     }
     const changed = await held.readings.catchUp(revisions);
@@ -112,13 +125,13 @@ class LiveBoard {
   }
 }
 
-/** Gives a function from an organisation's id to its current snapshot. */
-export function liveSnapshots(platform) {
-  const boards = new Map();
-  return (orgId) => {
-    if (!boards.has(orgId)) boards.set(orgId, new LiveBoard(platform, orgId));
-    return boards.get(orgId).read();
-  };
+const boardsByPlatform = new WeakMap();
+
+export function boardOf(platform, orgId) {
+  if (!boardsByPlatform.has(platform)) boardsByPlatform.set(platform, new Map());
+  const boards = boardsByPlatform.get(platform);
+  if (!boards.has(orgId)) boards.set(orgId, new LiveBoard(platform, orgId));
+  return boards.get(orgId);
 }
 
 export const entryIn = (snapshot, meter) => snapshot.tallies.get(meter.siteId).entries.get(meter);

@@ -1,6 +1,6 @@
 import { pageOfArray, pageQuery } from '../http/paging.js';
 import { byId, object } from '../http/schemas.js';
-import { entryIn, liveSnapshots } from './liveBoard.js';
+import { boardOf, entryIn } from './liveBoard.js';
 import { meterActivity } from './meterActivity.js';
 import { listMeters, meterDetail, visibleMeter } from './meterViews.js';
 import { buildingView, floorView, siteList, siteView } from './placeViews.js';
@@ -20,9 +20,8 @@ const PLACES = [
 ];
 
 export function dashboardRoutes(app, platform) {
-  const snapshotOf = liveSnapshots(platform);
   const live = (answer) => async (request, reply) => {
-    const snapshot = await snapshotOf(request.actor.orgId);
+    const snapshot = await boardOf(platform, request.actor.orgId).read();
     // The clock may have moved on, even past midnight, since the snapshot was judged current.
     const now = Math.min(platform.now(), snapshot.expiresAt - 1);
     return answer(snapshot, now, request, reply);

@@ -13,16 +13,20 @@ export class SiteReadings {
   /** By site-local day: each meter's stored `rows`, and the `uses` and `load` that follow. */
   days = new Map();
   #db;
-  #changedSince;
+  #everyDay;
+  #recentDays;
   #readingsRevision = -1;
   #alarmsRevision = -1;
 
-  constructor(db, site, days) {
+  /** `days` are those to hold, of which any up to `pastDay` are a week old. */
+  constructor(db, site, days, pastDay) {
     this.#db = db;
     this.site = site;
     this.counted = site.meters.filter(isConsumption);
     for (const day of days) this.days.set(day, { rows: new Map() });
-    this.#changedSince = changedMetersQuery(db, site.id, [...this.days.keys()]);
+    const reader = (wanted) => ({ days: wanted, since: changedMetersQuery(db, site.id, wanted) });
+    this.#everyDay = reader([...this.days.keys()]);
+    this.#recentDays = reader(this.#everyDay.days.filter((day) => day > pastDay));
   }
 
   /** Whether it holds more than the database does, as after a restore. */
@@ -42,10 +46,18 @@ export class SiteReadings {
   }
 
   async #reloadChangedMeters() {
-    const changed = await this.#changedSince(this.#readingsRevision);
+    const revision = this.#readingsRevision;
+    let reader = revision < 0 ? this.#everyDay : this.#recentDays;
+    let changed = await reader.since(revision);
+    // Last week is read again only after a write that reached back so far.
+    if (reader !== this.#everyDay && changed.some((state) => state.pastRevision > revision)) {
+      reader = this.#everyDay;
+      changed = await reader.since(revision);
+    }
     for (const state of changed) this.states.set(state.meterId, state);
-    for (const [day, { rows, uses }] of this.days) {
-      if (!takeSlots(rows, changed, slotsKey(day)) && uses) continue;
+    for (const day of reader.days) {
+      const { rows } = this.days.get(day);
+      takeSlots(rows, changed, slotsKey(day));
       const fresh = ownUseOf(this.counted, rows);
       const load = loadOf(this.site, day, fresh, this.counted);
       this.days.set(day, { rows, uses: fresh, load });
@@ -60,17 +72,11 @@ export class SiteReadings {
   }
 }
 
-/** Moves one day's slots from the states into `rows`. False where none differed, as is usual for last week. */
+/** Moves one day's slots from the states into `rows`. */
 function takeSlots(rows, states, key) {
-  let differed = false;
   for (const state of states) {
-    const slots = state[key];
-    const held = rows.get(state.meterId);
+    if (state[key] === null) rows.delete(state.meterId);
+    else rows.set(state.meterId, unpackSlots({ slots: state[key] }));
     state[key] = null;
-    if (slots === null ? !held : held?.slots.equals(slots)) continue;
-    differed = true;
-    if (slots === null) rows.delete(state.meterId);
-    else rows.set(state.meterId, unpackSlots({ slots }));
   }
-  return differed;
 }
