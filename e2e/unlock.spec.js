@@ -33,6 +33,8 @@ const setVisibility = (page, state) =>
   }, state);
 
 test.beforeEach(({ standIn }) => standIn.setUp(harbour()));
+// These tests end on Welcome, while the rest of the app may still be loading from the stand-in.
+test.afterEach(({ page }) => page.close());
 
 test('acceptance 1: invitation sign-in', async ({ page, standIn }) => {
   await openInvitation(page, standIn, 'operator');

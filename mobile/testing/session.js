@@ -37,12 +37,12 @@ export async function startSignedIn(standIn, lock, who = 'operator') {
 
 export async function press(name) {
   const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => void fireEvent.press(button));
+  fireEvent.press(button);
 }
 
 export async function type(label, text) {
   const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
+  fireEvent.changeText(field, text);
 }
 
 export async function typePassword(password, button = 'Unlock') {
@@ -57,10 +57,10 @@ export async function typeNewPassword(password, repeat = password) {
 }
 
 /** Leaves the app as a suspended phone does: the clock moves on, and no timer fires. */
-export async function leaveFor(minutes) {
-  await act(async () => setAppState('background'));
+export function leaveFor(minutes) {
+  act(() => setAppState('background'));
   const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + minutes * 60_000);
-  await act(async () => {
+  act(() => {
     setAppState('active');
     clock.mockRestore();
   });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, setNetwork } from '../../testing';
 import { launchByLink, openLink } from '../../testing/doubles/linking';
 import { browser } from '../../testing/doubles/webBrowser';
@@ -19,7 +19,7 @@ import { signOut, useSession } from '../shared/auth';
 const standIn = withOwnServer();
 
 const linkFor = async (who) => `app://invite?code=${(await standIn.invite(who)).code}`;
-const tap = (link) => act(async () => openLink(link));
+const tap = (link) => act(() => openLink(link));
 
 async function launchBy(link) {
   await relaunch();
@@ -77,6 +77,7 @@ describe('the hosted page', () => {
   test('opens with PKCE in a private browser, and closing it is no error', async () => {
     await renderApp();
     await press('Sign in');
+    await waitFor(() => expect(browser.visits).toHaveLength(1));
     await screen.findByRole('button', { name: 'Sign in', disabled: false });
 
     const [{ url, options }] = browser.visits;
@@ -107,7 +108,7 @@ describe('an invitation opened while someone is signed in', () => {
     await press('Stay signed in');
     await screen.findByLabelText('Dashboard');
 
-    await tap(link);
+    tap(link);
     await press('Switch account');
     await screen.findByText('Set up unlock');
     expect(await storedInTheOpen()).toEqual({});
@@ -118,7 +119,7 @@ describe('an invitation opened while someone is signed in', () => {
   test('leaves them signed in if it turns out to be spent', async () => {
     await startSignedIn(standIn, { password: PASSWORD });
     await renderApp();
-    await tap(await spentLink());
+    tap(await spentLink());
     await press('Switch account');
     await screen.findByText('This invitation has expired or has already been used.');
     await press('Stay signed in');
@@ -135,7 +136,7 @@ describe('an invitation that names another server', () => {
   test('shows the host, asks once, and sends no token of one server to the other', async () => {
     await startSignedIn(standIn, { password: PASSWORD });
     await renderApp();
-    await tap(await foreignLink());
+    tap(await foreignLink());
     await press('Switch account');
     await screen.findByText(new URL(other.url).host);
     expect(await other.requests()).toEqual([]);
@@ -146,7 +147,7 @@ describe('an invitation that names another server', () => {
     expect(await countRequests(other, '/auth/sign-out')).toBe(0);
     expect(await countRequests(other, '/auth/refresh')).toBe(0);
 
-    await act(signOut);
+    await signOut();
     await launchBy(await foreignLink());
     await screen.findByText('Set up unlock');
 

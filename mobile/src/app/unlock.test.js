@@ -33,7 +33,7 @@ const onIos = IOS ? test : test.skip;
 
 const dashboard = () => screen.findByLabelText('Dashboard');
 const saying = (words) => screen.findByText(new RegExp(words, 'i'));
-const open = (name) => act(async () => openScreen(name));
+const open = (name) => act(() => void openScreen(name));
 
 async function launch(changes) {
   await relaunch();
@@ -44,7 +44,7 @@ async function launch(changes) {
 async function reachSetup() {
   const { code } = await standIn.invite('operator');
   await renderApp();
-  await act(async () => openLink(`app://invite?code=${code}`));
+  act(() => openLink(`app://invite?code=${code}`));
   await screen.findByText('Skip for now');
 }
 
@@ -179,10 +179,10 @@ describe('leaving the app', () => {
     await startSignedIn(standIn, BOTH);
     await renderApp();
     await dashboard();
-    expect(appWindow.secure).toBe(!IOS);
-    await act(async () => setAppState(IOS ? 'inactive' : 'background'));
+    await waitFor(() => expect(appWindow.secure).toBe(!IOS));
+    act(() => setAppState(IOS ? 'inactive' : 'background'));
     expect(screen.getByTestId('privacy-cover')).toBeOnTheScreen();
-    await act(async () => setAppState('active'));
+    act(() => setAppState('active'));
     expect(screen.queryByTestId('privacy-cover')).toBeNull();
   });
 
@@ -190,13 +190,14 @@ describe('leaving the app', () => {
     await startSignedIn(standIn, { password: PASSWORD });
     await renderApp();
     await dashboard();
-    await open('OrganisationPassword');
-    await leaveFor(4.9);
+    open('OrganisationPassword');
+    await screen.findByLabelText('New password');
+    leaveFor(4.9);
     expect(screen.getByLabelText('New password')).toBeOnTheScreen();
 
     let answer;
-    await act(async () => void (answer = confirm({ title: 'Send?', confirmLabel: 'Send' })));
-    await leaveFor(5);
+    act(() => void (answer = confirm({ title: 'Send?', confirmLabel: 'Send' })));
+    leaveFor(5);
     expect(await answer).toBe(false);
     expect(screen.queryByLabelText('New password')).toBeNull();
     expect(await sealedStorage.getItem('user')).toBeNull();
@@ -211,9 +212,9 @@ describe('leaving the app', () => {
     await dashboard();
     let answerPrompt;
     sensor.answers = [new Promise((resolve) => (answerPrompt = resolve))];
-    await open('UnlockSettings');
+    open('UnlockSettings');
     await waitFor(() => expect(sensor.answers).toEqual([]));
-    await leaveFor(10);
+    leaveFor(10);
     answerPrompt('match');
     await screen.findByText('Change to');
     expect(sensor.prompts).toBe(2);
@@ -224,7 +225,7 @@ describe('leaving the app', () => {
     await renderApp();
     await dashboard();
     sensor.answers = ['cancel'];
-    await leaveFor(-60);
+    leaveFor(-60);
     await saying('was cancelled');
   });
 
@@ -232,7 +233,7 @@ describe('leaving the app', () => {
     await startSignedIn(standIn);
     await renderApp();
     await dashboard();
-    await leaveFor(5);
+    leaveFor(5);
     await saying('away for five minutes');
   });
 
@@ -242,7 +243,7 @@ describe('leaving the app', () => {
     await launch();
     await screen.findByText(`Use ${BIOMETRIC}`);
     expect(sensor.prompts).toBe(0);
-    await act(async () => setAppState('active'));
+    act(() => setAppState('active'));
     await dashboard();
   });
 });
@@ -253,7 +254,7 @@ describe('later on', () => {
     await renderApp();
     await dashboard();
     sensor.answers = ['cancel'];
-    await open('UnlockSettings');
+    open('UnlockSettings');
     await typePassword('wrong-one', 'Continue');
     await saying('^4 attempts left');
     expect(screen.queryByText('Use a password')).toBeNull();
@@ -275,7 +276,7 @@ describe('later on', () => {
     await startSignedIn(standIn, { biometric: true });
     await renderApp();
     await dashboard();
-    await open('UnlockSettings');
+    open('UnlockSettings');
     await press('Turn off unlock');
     await press('Turn off');
     await screen.findByText('Unlock method changed.');
@@ -286,14 +287,14 @@ describe('later on', () => {
     await startSignedIn(standIn, {}, 'tenant');
     await renderApp();
     await screen.findByLabelText('Usage');
-    await open('OrganisationPassword');
+    open('OrganisationPassword');
     await type('New password', 'a long password');
     await type('Repeat password', 'a long password');
     await press('Save password');
     await screen.findByText('Password saved.');
     await waitFor(() => expect(screen.queryByLabelText('New password')).toBeNull());
 
-    await open('OrganisationPassword');
+    open('OrganisationPassword');
     await screen.findByLabelText('Current password');
   });
 });

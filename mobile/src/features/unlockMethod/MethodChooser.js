@@ -12,7 +12,7 @@ function methodsFor({ name, icon, obstacle }) {
   const withBiometric = [
     {
       title: `Use ${name} and a password`,
-      subtitle: 'Recommended. The password is there to fall back on.',
+      subtitle: 'Best for most. The password is there to fall back on.',
       icon: 'shield-checkmark',
       biometric: true,
       password: true,

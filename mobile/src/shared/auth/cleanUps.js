@@ -3,10 +3,7 @@ const PATIENCE_MS = 3000;
 
 function registry() {
   const tasks = new Set();
-  const add = (task) => {
-    tasks.add(task);
-    return () => tasks.delete(task);
-  };
+  const add = (task) => void tasks.add(task);
   async function run() {
     let timer;
     await Promise.race([

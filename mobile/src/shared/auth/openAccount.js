@@ -20,6 +20,7 @@ export function openAccount({ id, key, server, refreshToken, joinedBy, stored })
     joinedBy,
     stored,
     access: null,
+    accessTokens: new Set(), // all that it has had since it was opened
     renewal: null,
     memory: new Map(),
   };

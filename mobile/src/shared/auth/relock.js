@@ -4,7 +4,7 @@ import { closeAccount, currentAccount } from './openAccount';
 import { send, useSession } from './sessionStore';
 import { endSession } from './signOut';
 
-export const RELOCK_AFTER_MS = 5 * 60_000;
+const RELOCK_AFTER_MS = 5 * 60_000;
 
 // An invitation works only once, so its answer is waited for. If it failed, the old account locks.
 function relockAfterRedeeming(account) {

@@ -161,6 +161,19 @@ describe('renewal', () => {
     expect(await api.get('/me')).toMatchObject({ role: 'operator' });
   });
 
+  test('a 401 that outlives its account is not retried as the next account', async () => {
+    await startSignedIn(standIn);
+    const before = await countRequests(standIn, '/me');
+    await standIn.setFault({ delayMs: 60_000, status: 401, path: '/me', times: 1 });
+    const outcome = api.get('/me').catch((error) => error);
+    await waitFor(async () => expect(await countRequests(standIn, '/me')).toBe(before + 1));
+    await startSignedIn(standIn, {}, 'tenant');
+    await standIn.clearFaults();
+
+    expect(await outcome).toBeInstanceOf(SessionEndedError);
+    expect(await countRequests(standIn, '/me')).toBe(before + 1);
+  });
+
   test('a lock during one gives its token to nobody, and the session survives', async () => {
     await startSignedIn(standIn, { password: PASSWORD });
     stops.push(runSession());
@@ -169,7 +182,7 @@ describe('renewal', () => {
     await standIn.setFault({ delayMs: 60_000, path: '/auth/refresh', times: 1 });
     const outcome = api.get('/me').catch((error) => error);
     await waitFor(async () => expect(await renewals()).toBe(before + 1));
-    await leaveFor(5);
+    leaveFor(5);
     await standIn.clearFaults();
 
     expect(await outcome).toBeInstanceOf(SessionEndedError);

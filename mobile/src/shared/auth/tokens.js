@@ -17,6 +17,7 @@ export const storeUser = (user) => sealedStorage.setItem(USER, JSON.stringify(us
 export function holdAccessToken(account, answer) {
   const usableUntil = Date.now() + answer.expires_in * 1000 * USABLE_SHARE;
   account.access = { token: answer.access_token, usableUntil };
+  account.accessTokens.add(answer.access_token);
 }
 
 /** Takes in a newer record of the signed-in user. A change of role ends the session instead. */
@@ -64,13 +65,17 @@ async function renewSession() {
   return token;
 }
 
+/** The token for a request to the store's `apiUrl`. */
 export async function currentAccessToken() {
-  const { access } = requireAccount();
+  const { access, server } = requireAccount();
+  if (server !== useSession.getState().server) throw new SessionEndedError();
   return access && Date.now() < access.usableUntil ? access.token : renewSession();
 }
 
 /** The token to retry with after a 401. One that was refused late has been replaced already. */
 export async function renewAccessToken(refusedToken) {
-  const { access } = requireAccount();
-  return access && access.token !== refusedToken ? access.token : renewSession();
+  const { access, accessTokens } = requireAccount();
+  // A slow request can outlive its account, and must not be sent again with the next one's token.
+  if (!accessTokens.has(refusedToken)) throw new SessionEndedError();
+  return access.token !== refusedToken ? access.token : renewSession();
 }
