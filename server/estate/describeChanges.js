@@ -1,10 +1,10 @@
-import { counted } from '../support/wording.js';
+import { countOf } from '#rules/formatNumbers';
 
 const MOST_NOTES = 10;
 
 const listed = (counts) =>
   Object.entries(counts)
-    .map(([table, count]) => counted(count, table === 'meterSwaps' ? 'swap' : table.slice(0, -1)))
+    .map(([table, count]) => countOf(count, table === 'meterSwaps' ? 'swap' : table.slice(0, -1)))
     .join(', ');
 
 /** What `applySetup` did, as lines for a person. */

@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
+import { ensureRun } from '../billing/drafts.js';
+import { loadRun } from '../billing/runView.js';
 import { testInstallation } from '../testing/installation.js';
 
 const example = (name) => fileURLToPath(new URL(`../../examples/${name}`, import.meta.url));
 
 test('the examples go through the real commands as the manual says', async (t) => {
-  const { emc } = await testInstallation(t);
+  const { emc, platform } = await testInstallation(t);
   const setup = await emc('setup', example('setup.yaml'));
   assert.match(setup.stdout, /^Added 1 organisation, 1 site, .* 3 tariffs, 1 meter, 1 stay\.\n$/);
 
@@ -23,6 +25,11 @@ test('the examples go through the real commands as the manual says', async (t) =
     'Skipped: nothing',
     '',
   ]);
+
+  const [{ id: orgId }] = await platform.db.selectFrom('organisations').select('id').execute();
+  const actor = { orgId, name: 'Sam Example' };
+  const run = await loadRun(platform, actor, await ensureRun(platform, actor, '2024-06'));
+  assert.equal(run.total, 115.5);
 
   const refused = await emc(
     ...readings,

@@ -1,8 +1,8 @@
+import { formatNumber } from '#rules/formatNumbers';
 import { applySetup } from '../estate/applySetup.js';
 import { listProblems, SetupRefusal } from '../estate/setup/problems.js';
 import { MOST_METERS } from '../estate/setup/setupSchema.js';
 import { invalid } from '../support/errors.js';
-import { figure } from '../support/wording.js';
 import { findMeterColumns } from './meters/meterColumns.js';
 import { readMeterRows } from './meters/readMeterRows.js';
 import { setupFromRows } from './meters/setupFromRows.js';
@@ -27,7 +27,7 @@ export async function importMeters(platform, estate, file, options = {}) {
   const columns = findMeterColumns(table);
   const records = readMeterRows(table, columns, estate, options);
   const setup = setupFromRows(table, records, estate);
-  progress(`Checking and saving ${figure(records.length)} rows`, records.length);
+  progress(`Checking and saving ${formatNumber(records.length)} rows`, records.length);
   try {
     const { created, updated, notes } = await applySetup(platform, setup.document);
     const skipped = { text: table.rows.length - records.length - 1 };

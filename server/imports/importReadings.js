@@ -1,3 +1,4 @@
+import { formatNumber } from '#rules/formatNumbers';
 import { quantityOf } from '../metering/amounts.js';
 import { problemWith } from '../metering/checkReading.js';
 import { storeReadings } from '../metering/storeReadings.js';
@@ -5,7 +6,6 @@ import { loadUseWithin } from '../metering/useWithin.js';
 import { periodOfDay } from '../support/calendar.js';
 import { groupBy } from '../support/collections.js';
 import { invalid } from '../support/errors.js';
-import { figure } from '../support/wording.js';
 import { readingsInTable } from './readings/readingsInTable.js';
 import { refuseWrongUnit } from './readings/values.js';
 import { readTable } from './table/readTable.js';
@@ -61,10 +61,10 @@ export async function importReadings(platform, estate, file, options) {
   }
   refuseWrongUnit(meter, options);
   const table = await readTable(file, { ...LIMITS, progress });
-  progress(`Checking ${figure(table.rows.length)} rows`, table.rows.length);
+  progress(`Checking ${formatNumber(table.rows.length)} rows`, table.rows.length);
   const found = readingsInTable(table, meter, options);
   refuseUnstorable(table, found, platform.now());
-  progress(`Storing ${figure(found.readings.length)} readings`, table.rows.length);
+  progress(`Storing ${formatNumber(found.readings.length)} readings`, table.rows.length);
   const stored = await store(platform, meter, found, dryRun);
 
   const { calendar } = meter.site;

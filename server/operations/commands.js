@@ -1,5 +1,5 @@
+import { countOf, formatNumber } from '#rules/formatNumbers';
 import { addCommand, withPlatform } from '../cli/command.js';
-import { counted, figure } from '../support/wording.js';
 
 const ROWS_BETWEEN_REPORTS = 100_000;
 
@@ -8,7 +8,7 @@ function progressReporter() {
   return (rows) => {
     if (rows - reportedAt < ROWS_BETWEEN_REPORTS) return;
     reportedAt = rows;
-    process.stderr.write(`${counted(rows, 'row')} copied…\n`);
+    process.stderr.write(`${countOf(rows, 'row')} copied…\n`);
   };
 }
 
@@ -18,7 +18,7 @@ const defaultFile = (now) =>
 async function backupAction(platform, options, file = defaultFile(platform.now())) {
   const { backUp } = await import('./backUp.js');
   const value = await backUp(platform, file, { ...options, onProgress: progressReporter() });
-  const size = `${figure(Math.ceil(value.bytes / 1e5) / 10)} MB`;
+  const size = `${formatNumber(Math.ceil(value.bytes / 1e5) / 10)} MB`;
   return { value, text: `Backed up ${value.organisations.join(', ')} to ${file} (${size}).` };
 }
 

@@ -24,7 +24,7 @@ import { tariffSchema } from './tariffSchema.js';
 // `nullable` keys are cleared by giving them no value.
 
 export const MOST_METERS = 100_000;
-export const UNIT_SPELLINGS = { 'm³': 'm3', litre: 'l', litres: 'l', liter: 'l', liters: 'l' };
+const UNIT_SPELLINGS = { 'm³': 'm3', litre: 'l', litres: 'l', liter: 'l', liters: 'l' };
 
 const ref = text(100).required(missing);
 const address = text(500).nullable();

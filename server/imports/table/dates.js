@@ -1,7 +1,7 @@
 import { clockOf, offsetOf } from '#rules/typedTime';
 
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-const TIME = String.raw`(?<hour>\d\d?)[:.h](?<minute>\d\d)(?:[:.](?<second>\d\d)(?:[.,]\d+)?)?\s*(?<half>[ap]m)?\s*(?<zone>z|utc|gmt|(?:utc|gmt)?[+-]\d\d(?::?\d\d)?)?`;
+const TIME = String.raw`(?<hour>\d\d?)[:.h](?<minute>\d\d)(?:[:.](?<second>\d\d)(?:[.,]\d+)?)?(?:\s*(?<half>[ap]m))?\s*(?<zone>z|utc|gmt|(?:utc|gmt)?[+-]\d\d(?::?\d\d)?)?`;
 const spelling = (date) => new RegExp(String.raw`^${date}(?:(?:t|,?\s+)${TIME})?$`, 'i');
 
 // `first` and `other` are the day and the month in an order that the whole column decides.

@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
+import { formatNumber } from '#rules/formatNumbers';
 import { invalid } from '../../support/errors.js';
 import { readInputFile } from '../../support/readInputFile.js';
-import { figure } from '../../support/wording.js';
 
 // The comma is last so that it loses a tie: it also turns up inside numbers.
 const SEPARATORS = ['\t', ';', '|', ','];
@@ -60,7 +60,7 @@ export async function readTable(file, { largestMb, mostRows, progress }) {
     throw refuse({ number: (error.records ?? 0) + 1 }, cause);
   }
   if (records.length > mostRows) {
-    throw refuse(null, `it has over ${figure(mostRows)} rows. Split it into smaller files.`);
+    throw refuse(null, `it has over ${formatNumber(mostRows)} rows. Split it into smaller files.`);
   }
   const rows = records
     .map((cells, index) => ({ number: index + 1, cells: cells.map(tidy) }))
