@@ -6,6 +6,7 @@ import { ThemeProvider } from '../src/shared/theme';
 import { setConnected } from './doubles/netInfo';
 import { signInWith } from './signIn';
 
+export { harbour } from '../../server/testing/harbour';
 export { publishRun, seedSmallMarina } from '../../server/testing/smallMarina.cjs';
 
 /** Runs the real server for this file's tests. The object fills in once it has started. */
