@@ -6,7 +6,7 @@ import { applySetup } from './applySetup.js';
 import { listProblems, SetupRefusal } from './setup/problems.js';
 import { MOST_METERS } from './setup/setupSchema.js';
 
-const LARGEST_MB = 20;
+const LARGEST_MB = 10;
 const BYTES_A_RECORD = 50;
 
 /** Values stay text until the schema reads them, so that serial 00123 keeps its zeros. */

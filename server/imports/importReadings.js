@@ -10,7 +10,7 @@ import { readingsInTable } from './readings/readingsInTable.js';
 import { refuseWrongUnit } from './readings/values.js';
 import { readTable } from './table/readTable.js';
 
-const LIMITS = { largestMb: 50, mostRows: 1_000_000 };
+const LIMITS = { largestMb: 50, mostRows: 600_000 };
 
 function refuseUnstorable(table, { readings, entries }, now) {
   for (const [index, reading] of readings.entries()) {

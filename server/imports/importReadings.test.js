@@ -198,6 +198,7 @@ test('bad input names its row and cause, and nothing is stored', async (t) => {
     [around(''), /no row matches --where/, { where: [{ column: 'time', text: 'x' }] }],
     [around(''), /no meter "E-9"/, { meter: 'E-9' }],
     [csv('45292,1', '45293,1'), /day numbers/],
+    ['1\n'.repeat(600_001), /over 600,000 lines/],
     ['', /it is empty/],
   ]) {
     await assert.rejects(readings(text, options), { statusCode: 400, message });

@@ -36,6 +36,14 @@ function separatorOf(bytes) {
   return SEPARATORS[scores.indexOf(Math.max(...scores))];
 }
 
+/** Counted before parsing, so that a file over the limit costs no time or memory. */
+const hasMoreLines = (bytes, most) =>
+  ['\n', '\r'].some((end) => {
+    let count = 0;
+    for (let at = -1; count <= most && (at = bytes.indexOf(end, at + 1)) >= 0;) count += 1;
+    return count > most;
+  });
+
 /** Portals write ="0123" to keep a spreadsheet from dropping the zero. */
 const tidy = (cell) => (cell.startsWith('="') ? cell.replace(/^="(.*)"\s*$/, '$1') : cell).trim();
 
@@ -50,17 +58,17 @@ export async function readTable(file, { largestMb, mostRows, progress }) {
     throw refuse(null, 'this is a workbook. Save the sheet as CSV and import that.');
   }
   const bytes = await readInputFile(file, largestMb);
+  if (hasMoreLines(bytes, mostRows)) {
+    throw refuse(null, `it has over ${formatNumber(mostRows)} lines. Split it into smaller files.`);
+  }
   progress(`Reading ${file}`, bytes.length / 100);
   let separator, records;
   try {
     separator = separatorOf(bytes);
-    records = parse(bytes, { ...LENIENT, delimiter: separator, to: mostRows + 1 });
+    records = parse(bytes, { ...LENIENT, delimiter: separator });
   } catch (error) {
     const cause = `this is not CSV from here on. Look for a quote mark that is never closed.`;
     throw refuse({ number: (error.records ?? 0) + 1 }, cause);
-  }
-  if (records.length > mostRows) {
-    throw refuse(null, `it has over ${formatNumber(mostRows)} rows. Split it into smaller files.`);
   }
   const rows = records
     .map((cells, index) => ({ number: index + 1, cells: cells.map(tidy) }))
