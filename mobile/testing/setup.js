@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
 import { Radio, setConnected } from './doubles/netInfo';
+import { resetNotifications } from './doubles/notifications';
 
+jest.mock('expo-notifications', () => require('./doubles/notifications').notifications);
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -19,5 +21,6 @@ configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(async () => {
   setConnected(true);
+  resetNotifications();
   await AsyncStorage.clear();
 });
