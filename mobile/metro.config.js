@@ -6,4 +6,9 @@ const config = getDefaultConfig(__dirname);
 // they ship untouched and cost nothing until a PDF is opened.
 config.resolver.assetExts.push('min.mjs', 'page.mjs');
 
+// In a browser, a module is run when it is first used, so the lock screen waits only for its own.
+config.transformer.getTransformOptions = async (entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
 module.exports = config;

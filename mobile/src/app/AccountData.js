@@ -1,4 +1,4 @@
-import { IsRestoringProvider, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { queryClient } from '../shared/api/queryClient';
 import { watchDevice } from '../shared/api/watchDevice';
@@ -22,11 +22,9 @@ function Cache({ owner, apiUrl, children }) {
 
   useEffect(() => watchDevice(apiUrl), [apiUrl]);
 
-  return (
-    <QueryClientProvider client={queryClient}>
-      <IsRestoringProvider value={restoring}>{children}</IsRestoringProvider>
-    </QueryClientProvider>
-  );
+  // The wait is a few milliseconds, and lets the first screen be drawn once, with its data.
+  if (restoring) return null;
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }
 
 /** The signed-in account's server data. Nothing of it stays in memory once this unmounts. */

@@ -2,3 +2,4 @@
 // two lazy imports share back into the first bundle.
 export { UnlockSetupScreen } from '../screens/unlock/UnlockSetupScreen';
 export { SignedInApp } from './SignedInApp';
+export { rehearse } from './rehearse';

@@ -12,9 +12,14 @@ export function useAfterSignIn() {
   useEffect(() => {
     if (!firstScreenIsUp || result) return undefined;
     const fail = (error) => setResult({ error });
-    const load = () => import('./afterSignIn').then(setResult, fail);
-    const timer = setTimeout(load);
-    return () => clearTimeout(timer);
+    function arrive(loaded) {
+      if (useSession.getState().phase === 'locked') loaded.rehearse();
+      setResult(loaded);
+    }
+    const load = () => import('./afterSignIn').then(arrive).catch(fail);
+    // The second frame begins once the first has been painted.
+    let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(load)));
+    return () => cancelAnimationFrame(frame);
   }, [firstScreenIsUp, result]);
 
   if (result?.error) throw result.error;

@@ -11,6 +11,7 @@ import { alarmScreens } from './alarmScreens';
 import { billingScreens } from './billingScreens';
 import { dashboardScreens } from './dashboardScreens';
 import { estateScreens } from './estateScreens';
+import { hostedInStack } from './hostedAs';
 import { useNavigationTheme } from './navigationTheme';
 import { RoleTabs } from './RoleTabs';
 import { unlockScreens } from './unlockScreens';
@@ -49,7 +50,7 @@ export function AppNavigator({ children }) {
       onReady={openWaitingScreen}
       {...useResumedNavigation()}
     >
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenLayout={hostedInStack} screenOptions={STACK_OPTIONS}>
         <Stack.Screen name={TABS_ROUTE} component={RoleTabs} options={{ headerShown: false }} />
         {screens.map(({ name, title, component, options }) => (
           <Stack.Screen

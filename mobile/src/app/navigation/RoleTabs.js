@@ -11,7 +11,8 @@ import { UsageScreen } from '../../screens/usage/UsageScreen';
 import { useUser } from '../../shared/auth';
 import { useTheme } from '../../shared/theme';
 import { Icon } from '../../shared/ui';
-import { TabName } from '../../shared/ui/ScreenFrame';
+import { useCramped } from '../../shared/ui/useCramped';
+import { hostedAsTab } from './hostedAs';
 
 const Tabs = createBottomTabNavigator();
 
@@ -30,8 +31,6 @@ const TABS = {
   ],
 };
 
-const withTabName = ({ route, children }) => <TabName value={route.name}>{children}</TabName>;
-
 const optionsOf = (name, icon) => ({
   tabBarAccessibilityLabel: name,
   tabBarIcon: ({ focused, color }) => (
@@ -42,15 +41,23 @@ const optionsOf = (name, icon) => ({
 export function RoleTabs() {
   const { role } = useUser();
   const { colors } = useTheme();
+  const cramped = useCramped();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
-      screenLayout={withTabName}
+      screenLayout={hostedAsTab}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.secondary,
         tabBarStyle: { height: 58 + bottom, paddingTop: 2 },
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 14, marginHorizontal: -5, maxWidth: 80 },
+        tabBarLabelStyle: {
+          fontSize: cramped ? 10 : 11,
+          lineHeight: 14,
+          marginHorizontal: -5,
+          maxWidth: 80,
+        },
+        // The bar has no room to grow, and its icons say the same.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
       }}
     >

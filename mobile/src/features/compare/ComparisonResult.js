@@ -9,7 +9,7 @@ import {
   formatUnit,
 } from '../../shared/format';
 import { Card, ChipGroup, Notice } from '../../shared/ui';
-import { intervalsFor, periodOf } from './comparison';
+import { intervalsFor, isOnePeriod, periodOf } from './comparison';
 import { TotalsTable } from './TotalsTable';
 
 const yearOf = (iso) => iso.slice(0, 4);
@@ -30,8 +30,7 @@ function axisOf({ series, interval, range }, points) {
   }
   const fine = interval === '15m';
   const tickEvery = fine ? SLOTS_A_DAY * Math.ceil(points.length / SLOTS_A_DAY / 4) : undefined;
-  const onePeriod = series.every(({ shift }) => shift === series[0].shift);
-  if (onePeriod) {
+  if (isOnePeriod(series)) {
     const { label, tick } = DATED[interval];
     return { labelAt: (at) => label(startOf(at)), tickAt: (at) => tick(startOf(at)), tickEvery };
   }
@@ -39,6 +38,16 @@ function axisOf({ series, interval, range }, points) {
   const tickAt = (index) => `${noun} ${Math.floor(index / (fine ? SLOTS_A_DAY : 1)) + 1}`;
   const labelAt = fine ? (index) => `${tickAt(index)}, ${formatTime(startOf(index))}` : tickAt;
   return { labelAt, tickAt, tickEvery };
+}
+
+const BUCKET_KEY_LENGTH = { '15m': 10, day: 10, month: 7, year: 4 };
+
+/** The bucket that is still filling would be drawn as a sudden fall, so the line stops before it. */
+function withoutFilling({ points, ...line }, interval, today) {
+  const last = points.findLastIndex(({ value }) => value !== null);
+  const filling =
+    last > 0 && points[last].start.startsWith(today.slice(0, BUCKET_KEY_LENGTH[interval]));
+  return { ...line, points: filling ? points.slice(0, last) : points };
 }
 
 export function ComparisonResult({ comparison, lines, today, onInterval }) {
@@ -67,11 +76,16 @@ export function ComparisonResult({ comparison, lines, today, onInterval }) {
         <LineChart
           label="Comparison"
           unit={units[0]}
-          series={lines}
+          series={lines.map((line) => withoutFilling(line, comparison.interval, today))}
+          count={longest.points.length}
           {...axisOf(comparison, longest.points)}
         />
       </Card>
-      <TotalsTable lines={lines} unfinished={unfinished && nameOfPeriod(unfinished)} />
+      <TotalsTable
+        lines={lines}
+        likeForLike={!unfinished || isOnePeriod(comparison.series)}
+        unfinished={unfinished && nameOfPeriod(unfinished)}
+      />
     </>
   );
 }

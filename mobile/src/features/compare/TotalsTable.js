@@ -3,7 +3,7 @@ import { formatChange, formatQuantity } from '../../shared/format';
 import { Card, Divider, Row, Stack, tabular, Text } from '../../shared/ui';
 import { SeriesDot } from './SeriesDot';
 
-export function TotalsTable({ lines, unfinished }) {
+export function TotalsTable({ lines, likeForLike, unfinished }) {
   const [first] = lines;
   return (
     <Card>
@@ -12,7 +12,7 @@ export function TotalsTable({ lines, unfinished }) {
       </Text>
       <Stack gap="sm" role="table" aria-label="Totals">
         {lines.map(({ name, total, unit }, index) => {
-          const change = index > 0 && formatChange(total, first.total);
+          const change = index > 0 && likeForLike && formatChange(total, first.total);
           return (
             <Stack gap="sm" key={index}>
               <Divider />

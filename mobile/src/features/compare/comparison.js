@@ -66,3 +66,5 @@ const CHANGES = {
 export const changeComparison = (state, change) => CHANGES[change.type](state, change);
 
 export const periodOf = ({ range }, { shift }) => shiftPeriod(range, shift);
+
+export const isOnePeriod = (series) => series.every(({ shift }) => shift === series[0].shift);

@@ -1,12 +1,11 @@
 import { nameOfPeriod } from '../../entities/period/periods';
 import { fetchReadings } from '../../entities/reading/requests';
-import { periodOf } from './comparison';
+import { isOnePeriod, periodOf } from './comparison';
 
 function nameOf({ source }, period, { series }) {
   const oneSource = series.every((each) => each.source.id === source.id);
-  const onePeriod = series.every((each) => each.shift === series[0].shift);
   if (oneSource) return nameOfPeriod(period);
-  return onePeriod ? source.name : `${source.name}, ${nameOfPeriod(period)}`;
+  return isOnePeriod(series) ? source.name : `${source.name}, ${nameOfPeriod(period)}`;
 }
 
 /** A line for each series. Each starts at its own period's start, so equal indexes line up. */

@@ -1,10 +1,8 @@
-import { onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { create } from 'zustand';
 
-export const reportReachable = (reachable) => onlineManager.setOnline(reachable);
+export const useConnection = create(() => ({ online: true }));
 
-const subscribe = (listener) => onlineManager.subscribe(listener);
-const isOnline = () => onlineManager.isOnline();
+export const reportReachable = (online) => useConnection.setState({ online });
 
 /** False without a network, and from a timeout or dropped connection until the server answers. */
-export const useOnline = () => useSyncExternalStore(subscribe, isOnline);
+export const useOnline = () => useConnection((connection) => connection.online);

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { reportReachable } from './connection';
+import { reportReachable, useConnection } from './connection';
 import { endpoints } from './endpoints';
 import { bareApi } from './http';
 
@@ -20,7 +20,7 @@ function watchNetwork(apiUrl) {
 function pingWhileOffline(apiUrl) {
   let waiting = false;
   const timer = setInterval(async () => {
-    if (waiting || onlineManager.isOnline() || !focusManager.isFocused()) return;
+    if (waiting || useConnection.getState().online || !focusManager.isFocused()) return;
     waiting = true;
     // The client itself reports how the call went.
     await bareApi.get(apiUrl + endpoints.ping).catch(() => {});
@@ -31,6 +31,7 @@ function pingWhileOffline(apiUrl) {
 
 /** Tells React Query when the server is in reach and the app in front. Returns a stop function. */
 export function watchDevice(apiUrl) {
+  const stopTelling = useConnection.subscribe(({ online }) => onlineManager.setOnline(online));
   reportReachable(true);
   focusManager.setFocused(undefined);
   const stopNetwork = watchNetwork(apiUrl);
@@ -39,6 +40,7 @@ export function watchDevice(apiUrl) {
     focusManager.setFocused(state !== 'background'),
   );
   return () => {
+    stopTelling();
     stopNetwork();
     stopPinging();
     appState.remove();

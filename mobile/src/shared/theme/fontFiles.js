@@ -1,6 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
 
-// Imported by weight, since the package's index would bundle all eighteen.
-export const interFiles = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
+// Imported one by one, since each package's index would bundle every font it has.
+export const fontFiles = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Ionicons };

@@ -1,5 +1,4 @@
-import { FontDisplay, useFonts } from 'expo-font';
-import { interFiles } from './fontFiles';
+import { fontFiles } from './fontFiles';
 
 const FALLBACK = 'system-ui, sans-serif';
 
@@ -7,14 +6,17 @@ export const fonts = {
   regular: `Inter_400Regular, ${FALLBACK}`,
   semibold: `Inter_600SemiBold, ${FALLBACK}`,
   bold: `Inter_700Bold, ${FALLBACK}`,
+  icons: 'Ionicons',
 };
 
-const swapped = Object.fromEntries(
-  Object.entries(interFiles).map(([name, uri]) => [name, { uri, display: FontDisplay.SWAP }]),
-);
+for (const [family, url] of Object.entries(fontFiles)) {
+  // No other font has the icons, so they stay blank until theirs arrives.
+  const display = family === fonts.icons ? 'block' : 'swap';
+  const face = new FontFace(family, `url("${url}")`, { display });
+  document.fonts.add(face);
+  // Fetching starts now, not at first use. Text stays readable if it fails.
+  face.load().catch(() => {});
+}
 
 /** A browser swaps each font in when it arrives, so nothing waits for one. */
-export function useBundledFonts() {
-  useFonts(swapped);
-  return true;
-}
+export const useBundledFonts = () => true;

@@ -1,14 +1,32 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { radius, space, themedStyles, TOUCH_TARGET, useTheme } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// How much of the chips before the chosen one stays in view.
+const PEEK = 120;
+
 /** A filter with one choice, which scrolls sideways to the edges of the page. */
 export function ChipGroup({ label, options, value, onChange }) {
   const styles = useStyles();
   const { colors, tones } = useTheme();
+  const strip = useRef(null);
+  const places = useRef(new Map());
+
+  // A choice made elsewhere, as by a notification, may be off the edge.
+  const reveal = (x = 0) => strip.current?.scrollTo({ x: Math.max(0, x - PEEK) });
+  useEffect(() => {
+    reveal(places.current.get(value));
+  }, [value]);
+
+  function notePlace(option, { x }) {
+    places.current.set(option.value, x);
+    if (option.value === value) reveal(x);
+  }
+
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+    <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
       <View role="radiogroup" aria-label={label} style={styles.chips}>
         {options.map((option) => {
           const chosen = option.value === value;
@@ -18,6 +36,7 @@ export function ChipGroup({ label, options, value, onChange }) {
               role="radio"
               aria-checked={chosen}
               onPress={() => onChange(option.value)}
+              onLayout={(event) => notePlace(option, event.nativeEvent.layout)}
               style={styles.target}
             >
               <View style={[styles.chip, chosen && styles.chosen]}>

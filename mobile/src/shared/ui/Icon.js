@@ -1,14 +1,19 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../theme';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import { StyleSheet, Text, View } from 'react-native';
+import { fonts, useTheme } from '../theme';
 
-/** Decoration only: whatever holds an icon carries its own label. */
+/**
+ * Decoration only: whatever holds an icon carries its own label. It is one glyph of a font that is
+ * loaded already; the library's own component would check on the font and render twice each time.
+ */
 export function Icon({ name, size = 20, color, tone }) {
   const { colors, tones } = useTheme();
+  const box = { width: size, height: size, fontSize: size, lineHeight: size };
+  const ink = { color: color ?? tones[tone]?.text ?? colors.secondary };
   return (
-    <View aria-hidden style={[styles.centred, { width: size, height: size }]}>
-      <Ionicons name={name} size={size} color={color ?? tones[tone]?.text ?? colors.secondary} />
-    </View>
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, box, ink]}>
+      {String.fromCodePoint(glyphs[name] ?? glyphs.help)}
+    </Text>
   );
 }
 
@@ -22,5 +27,13 @@ export function IconBadge({ icon, tone = 'brand', size = 50 }) {
   );
 }
 
-const centred = { alignItems: 'center', justifyContent: 'center' };
-const styles = StyleSheet.create({ centred, badge: { ...centred, borderWidth: 1 } });
+const styles = StyleSheet.create({
+  glyph: {
+    flexShrink: 0,
+    fontFamily: fonts.icons,
+    textAlign: 'center',
+    includeFontPadding: false,
+    userSelect: 'none',
+  },
+  badge: { alignItems: 'center', justifyContent: 'center', borderWidth: 1 },
+});

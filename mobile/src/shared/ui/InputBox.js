@@ -12,7 +12,14 @@ export function InputBox({ invalid, before, after, onFocus, onBlur, ...input }) 
     handler?.(event);
   };
   return (
-    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+    <View
+      style={[
+        styles.box,
+        focused && !invalid && styles.focused,
+        invalid && styles.invalid,
+        focused && invalid && styles.focusedInvalid,
+      ]}
+    >
       {before}
       <TextInput
         aria-invalid={invalid}
@@ -41,6 +48,7 @@ export const useInputStyles = themedStyles(({ colors, tones }) => ({
   },
   focused: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
   invalid: { borderColor: tones.danger.mark },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${tones.danger.mark}` },
   text: {
     minHeight: 46,
     paddingHorizontal: space.md,

@@ -17,6 +17,7 @@ export function ListScreen({
   empty,
   loading,
   alsoRefresh,
+  firstRows = 10,
   ...frame
 }) {
   const { query } = frame;
@@ -46,6 +47,7 @@ export function ListScreen({
         }
         ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : null}
         onEndReached={loadMore}
+        initialNumToRender={firstRows}
         windowSize={7}
         refreshControl={refreshControl}
         contentContainerStyle={pageContent}

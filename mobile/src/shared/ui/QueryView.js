@@ -1,4 +1,3 @@
-import { useIsRestoring } from '@tanstack/react-query';
 import { Notice } from './Notice';
 import { ErrorState, LoadingState } from './States';
 
@@ -10,8 +9,6 @@ export const hasDataToShow = (query) =>
 
 /** What stands in the place of a query's data while there is none to show. */
 export function NoData({ query, loading }) {
-  // The stored data is a moment away, and a spinner before it would only flicker.
-  if (useIsRestoring()) return null;
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
   return <LoadingState caption={loading} />;
 }

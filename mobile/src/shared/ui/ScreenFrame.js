@@ -1,5 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
-import { createContext, useContext, useLayoutEffect } from 'react';
+import { useContext, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_WIDTH, space, themedStyles } from '../theme';
@@ -7,10 +6,8 @@ import { IconButton } from './Button';
 import { KeyboardSafe } from './KeyboardSafe';
 import { Row, Stack } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
+import { ScreenHost } from './ScreenHost';
 import { Text } from './Text';
-
-/** Inside a sheet, the navigator's header and tab bar belong to the screen underneath. */
-export const InSheet = createContext(false);
 
 const column = { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' };
 
@@ -49,28 +46,21 @@ function StackHeader({ navigation, title, actions }) {
   return null;
 }
 
-/** The name of the tab that a screen fills, which it draws as its own large title. */
-export const TabName = createContext(null);
-
 /** What every page has around its scrolling part: header, offline banner, safe areas and footer. */
 export function ScreenFrame({ title, actions = [], refreshAction, footer, query, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const navigation = useContext(NavigationContext);
-  const inSheet = useContext(InSheet);
-  const tabName = useContext(TabName);
-  const aboveTabBar = Boolean(tabName) && !inSheet;
-  const inStack = Boolean(navigation) && !tabName && !inSheet;
-  const header = { title: title ?? tabName, actions: [...actions, refreshAction].filter(Boolean) };
+  const { kind, name, navigation } = useContext(ScreenHost);
+  const header = { title: title ?? name, actions: [...actions, refreshAction].filter(Boolean) };
   const clearance = {
-    paddingTop: inStack || inSheet ? 0 : insets.top,
-    paddingBottom: aboveTabBar ? 0 : insets.bottom,
+    paddingTop: kind === 'stack' || kind === 'sheet' ? 0 : insets.top,
+    paddingBottom: kind === 'tab' ? 0 : insets.bottom,
   };
   return (
     <View style={[styles.frame, clearance]}>
-      {inStack && <StackHeader navigation={navigation} {...header} />}
-      {aboveTabBar && <TitleBar {...header} />}
-      {navigation && <OfflineBanner query={query} />}
+      {kind === 'stack' && <StackHeader navigation={navigation} {...header} />}
+      {kind === 'tab' && <TitleBar {...header} />}
+      {kind !== 'none' && <OfflineBanner query={query} />}
       <KeyboardSafe>
         {children}
         {footer ? (

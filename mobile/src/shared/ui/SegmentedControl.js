@@ -28,7 +28,7 @@ export function SegmentedControl({ label, options, value, onChange, disabled }) 
   );
 }
 
-const useStyles = themedStyles(({ colors, tones }) => ({
+const useStyles = themedStyles(({ colors, tones, dark }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -43,5 +43,8 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     paddingHorizontal: space.xs,
     borderRadius: radius.control,
   },
-  chosen: { backgroundColor: colors.page, boxShadow: '0 1px 3px rgba(15, 23, 42, 0.16)' },
+  chosen: {
+    backgroundColor: dark ? tones.brand.tint : colors.page,
+    boxShadow: '0 1px 3px rgba(15, 23, 42, 0.16)',
+  },
 }));

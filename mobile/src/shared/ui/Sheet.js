@@ -1,7 +1,10 @@
 import { Modal } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { themedStyles } from '../theme';
-import { InSheet, TitleBar } from './ScreenFrame';
+import { TitleBar } from './ScreenFrame';
+import { ScreenHost } from './ScreenHost';
+
+const SHEET = { kind: 'sheet' };
 
 /** A page over the current one, for choosing from a long list. Fill it with a ListScreen. */
 export function Sheet({ visible, title, onClose, children }) {
@@ -18,7 +21,7 @@ export function Sheet({ visible, title, onClose, children }) {
       <SafeAreaProvider>
         <SafeAreaView edges={['top']} style={styles.sheet}>
           <TitleBar variant="section" title={title} actions={[close]} />
-          <InSheet value>{children}</InSheet>
+          <ScreenHost value={SHEET}>{children}</ScreenHost>
         </SafeAreaView>
       </SafeAreaProvider>
     </Modal>

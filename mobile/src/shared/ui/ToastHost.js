@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, space, useTheme } from '../theme';
+import { radius, space, TOUCH_TARGET, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { TONE_ICONS } from './Notice';
 import { Text } from './Text';
@@ -37,12 +37,14 @@ function Toast({ toast }) {
   }
 
   return (
-    <Animated.View role="alert" style={[styles.place, { top, transform: [{ translateY: lift }] }]}>
-      <Touchable
-        testID="toast"
-        onPress={press}
-        style={[styles.toast, { backgroundColor: tones[tone].solid }]}
-      >
+    <Animated.View
+      role="alert"
+      style={[
+        styles.place,
+        { top, backgroundColor: tones[tone].solid, transform: [{ translateY: lift }] },
+      ]}
+    >
+      <Touchable testID="toast" onPress={press} style={styles.toast}>
         <Icon name={TONE_ICONS[tone]} color={colors.onSolid} size={22} />
         <View style={styles.words}>
           {title ? (
@@ -54,8 +56,12 @@ function Toast({ toast }) {
             {message}
           </Text>
         </View>
-        {onPress && <Icon name="chevron-forward" color={colors.onSolid} />}
       </Touchable>
+      {onPress && (
+        <Touchable aria-label="Dismiss" onPress={hideToast} style={styles.dismiss}>
+          <Icon name="close" color={colors.onSolid} />
+        </Touchable>
+      )}
     </Animated.View>
   );
 }
@@ -66,15 +72,23 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', alignSelf: 'center', width: '92%', maxWidth: 480 },
+  place: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: 480,
+    flexDirection: 'row',
+    borderRadius: radius.card,
+    boxShadow: '0 6px 16px rgba(15, 23, 42, 0.25)',
+  },
+  dismiss: { width: TOUCH_TARGET, justifyContent: 'center', paddingLeft: space.xs },
   toast: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: 14,
-    borderRadius: radius.card,
-    boxShadow: '0 6px 16px rgba(15, 23, 42, 0.25)',
   },
   words: { flex: 1 },
 });
