@@ -4,8 +4,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
+import { buildServer } from '../http/buildServer.js';
 import { storeReadings } from '../metering/storeReadings.js';
 import { openPlatform } from '../platform.js';
+import { prepareOnIngest } from './prepareOnIngest.js';
 import { liveSite, steady } from './testing/liveSite.js';
 
 test('each answer has every reading acknowledged before it, however calls overlap', async (t) => {
@@ -47,6 +49,33 @@ test('late readings, corrections and a changed multiplier all show at once', asy
   assert.deepEqual(await figures(), [6, 8]);
   await setUp({ organisation: { ref: 'port' }, meters: [{ serial: 'M', multiplier: 10 }] });
   assert.deepEqual(await figures(), [60, 80]);
+});
+
+test('an ingest prepares the figures only while someone is reading them', async (t) => {
+  const { read, platform, gateway, minutesAgo } = await liveSite(t);
+  const app = await buildServer(platform, {
+    prepare: (server) => prepareOnIngest(server, platform),
+  });
+  t.after(() => app.close());
+  const ingest = (power) =>
+    app.inject({
+      method: 'POST',
+      url: '/api/ingest',
+      headers: { authorization: `Bearer ${gateway.key}` },
+      payload: { readings: [{ serial: 'M', at: minutesAgo(0), power }] },
+    });
+  const { mock } = t.mock.method(platform.db, 'executeQuery');
+  async function readsMeters(work) {
+    mock.resetCalls();
+    await work();
+    return mock.calls.some((call) => call.arguments[0].sql.includes('meterStates'));
+  }
+  await read();
+  assert.equal(await readsMeters(() => ingest(1)), true);
+  assert.equal(await readsMeters(read), false);
+  await ingest(2);
+  assert.equal(await readsMeters(() => ingest(3)), false);
+  assert.equal((await read()).liveKw, 3);
 });
 
 test('twenty busy sites fit in 10 KB gzipped', async (t) => {

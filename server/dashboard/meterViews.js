@@ -123,6 +123,10 @@ export function listMeters(snapshot, actor, { status, attention, ...query }, now
   if (attention) {
     entries = entries.filter((entry) => !isTenant && entry.concern).sort(worstMeterFirst);
   }
+  // "E-1" is also part of E-10 to E-1999, and must not be lost among them.
+  const serial = query.search?.trim().toLowerCase();
+  const exact = entries.findIndex(({ meter }) => meter.serial.toLowerCase() === serial);
+  if (exact > 0) entries.unshift(...entries.splice(exact, 1));
   const { items, next } = pageOfArray(entries, query);
   const asOf = snapshot.frame.calendar.isoAt(now);
   return { items: items.map(view), next, total: entries.length, asOf };

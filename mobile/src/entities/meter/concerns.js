@@ -18,9 +18,9 @@ export const concernLook = (kind) => LOOKS[kind];
 function wordsFor({ concern: { kind, since, acknowledged }, reason, status, serverNow }) {
   if (kind === 'unheard') return reason;
   if (kind === 'silent') return `Offline for ${formatDuration(serverNow - Date.parse(since))}`;
-  if (status === 'offline') return `${reason} • offline`;
+  if (status === 'offline') return `${reason}, offline`;
   const age = formatAgo(since, serverNow).replaceAll(' ', NO_BREAK);
-  return `${reason} •${NO_BREAK}${acknowledged ? 'acknowledged' : age}`;
+  return `${reason}, ${acknowledged ? 'acknowledged' : age}`;
 }
 
 /** A present meter's `{tone, icon, label}`: what is wrong and since when, or else its status. */

@@ -33,6 +33,8 @@ export function PlacePage({ query, scope, whereIs, within, parts, extra, ...list
       query={query}
       loading="Loading live figures…"
       header={header}
+      // The header takes most of the first screenful.
+      firstRows={4}
       items={items}
       empty={parts.empty}
       {...list}

@@ -69,6 +69,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.fieldBorder,
     backgroundColor: colors.page,
+    boxShadow: '0 2px 8px rgba(15, 23, 42, 0.18)',
   },
   line: {
     flexDirection: 'row',
