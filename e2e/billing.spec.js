@@ -79,7 +79,7 @@ test('a long run is searched, sorted, adjusted and exported', async ({ page, sta
 
   await page.getByRole('radio', { name: 'Amount' }).click();
   await expect(rows.nth(1)).toContainText('The Chandlery');
-  await page.getByLabel('Search tenant, meter or number').fill('kiosk 297');
+  await page.getByLabel('Tenant, meter or number').fill('kiosk 297');
   await expect(rows).toHaveCount(1);
   await expectAccessible(page);
 

@@ -78,8 +78,8 @@ test('a PDF is drawn, saved, kept sealed for offline use, and erased at sign-out
   expect(await readFile(await download.path())).toEqual(pdf);
   expect(await keptFiles(page)).toEqual([expect.not.stringContaining('%PDF')]);
 
-  // A browser needs the network for the app itself, so only the API goes away.
-  await standIn.setFault({ drop: true });
+  // After the reload, only the kept copy can supply the PDF.
+  await page.route('**/api/bills/*/pdf', (route) => route.abort('internetdisconnected'));
   await page.reload();
   await unlockWith(page, 'secret1');
   await openTab(page, 'Bills');

@@ -20,8 +20,8 @@ function LineDigest({ lines, currency }) {
   return (
     <Stack gap={2}>
       {shown.map((line, index) => (
-        <Row key={index} gap="md">
-          <Text variant="secondary" numberOfLines={1} style={styles.description}>
+        <Row key={index} gap="md" style={styles.line}>
+          <Text variant="secondary" style={styles.description}>
             {line.description}
             {line.stayIndex !== null && line.kind !== 'fixed' && ` • ${lineQuantity(line)}`}
           </Text>
@@ -59,4 +59,4 @@ export function RunBillRow({ bill, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({ description: { flex: 1 } });
+const styles = StyleSheet.create({ line: { alignItems: 'flex-start' }, description: { flex: 1 } });

@@ -16,7 +16,7 @@ export function useOwnBills() {
       const page = await fetchOwnBills(cursor, signal);
       return { ...page, items: page.items.filter((bill) => maySee(user, bill)) };
     },
-    ...useWhileVisible(false),
+    ...useWhileVisible(),
   });
 }
 

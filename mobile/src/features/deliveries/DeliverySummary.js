@@ -14,7 +14,7 @@ export function DeliverySummary({ run: { delivery, billCount }, onPress }) {
       title={`${formatNumber(delivery.reached)} of ${countOf(billCount, 'tenant')} reached`}
       subtitle={[
         ...outcomes.filter((outcome) => outcome !== 'reached').map(tally),
-        delivery.retryable > 0 && `${formatNumber(delivery.retryable)} to retry`,
+        delivery.retryable > delivery.unreached && `${formatNumber(delivery.retryable)} to retry`,
       ]}
       onPress={onPress}
     />

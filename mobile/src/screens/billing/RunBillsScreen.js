@@ -27,7 +27,7 @@ function BillsOf({ run, onOpen }) {
       loading={LOADING}
       header={
         <>
-          <SearchField label="Search tenant, meter or number" value={typed} onChange={setTyped} />
+          <SearchField label="Tenant, meter or number" value={typed} onChange={setTyped} />
           <SegmentedControl label="Sort by" options={SORTS} value={sort} onChange={setSort} />
           {!search && <RunMismatch run={run} bills={bills} />}
         </>

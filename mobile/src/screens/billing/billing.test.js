@@ -1,11 +1,21 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openTab, renderSignedIn, setNetwork, withStandIn } from '../../../testing';
-import { answer, button, draftJuly, IN_AUGUST, press, type } from '../../../testing/billing';
+import {
+  answer,
+  button,
+  draftJuly,
+  IN_AUGUST,
+  press,
+  stopTampering,
+  tamperWith,
+  type,
+} from '../../../testing/billing';
 import { shared } from '../../../testing/doubles/sharing';
 import { navigationRef } from '../../shared/navigation/navigationRef';
 
 const standIn = withStandIn({ now: IN_AUGUST });
 afterEach(() => standIn.reset());
+afterEach(stopTampering);
 
 async function openRun() {
   await renderSignedIn(standIn, 'operator');
@@ -49,7 +59,7 @@ test('acceptance 7: billing flow', async () => {
 test('offline, billing actions are disabled, and a tap is not saved up for later', async () => {
   await draftJuly(standIn);
   await openRun();
-  await setNetwork(false);
+  setNetwork(false);
 
   expect(await screen.findByTestId('run-total')).toHaveTextContent('£122.50');
   await screen.findByText(/^Offline – data from \d\d:\d\d/);
@@ -58,7 +68,7 @@ test('offline, billing actions are disabled, and a tap is not saved up for later
   }
 
   await press('Approve');
-  await setNetwork(true);
+  setNetwork(true);
   await waitFor(() => expect(screen.getByRole('button', { name: 'Approve' })).toBeEnabled());
   expect(await postsTo('/approve')).toEqual([]);
 });
@@ -126,6 +136,39 @@ test('warnings stand in the way until they are acknowledged or their bills held'
   await take('Approve', /5 bills totalling £152\.50.*1 held bill/);
   await button('Publish');
   expect((await july.current()).heldCount).toBe(1);
+});
+
+test('a jump is acknowledged on its own, and a blocker not at all', async () => {
+  const july = await draftJuly(standIn);
+  const spike = {
+    serial: 'E-cafe',
+    start: '2024-07-10T00:00+01:00',
+    minutes: 1440,
+    value: 900_000,
+  };
+  await standIn.storeReadings([spike]);
+  const place = { site: 'north', building: 'Quay', floor: 'Ground' };
+  const unpriced = [{ tenant: 'chandlery', from: '2024-07-01' }];
+  const meters = [{ serial: 'W-1', kind: 'water', unit: 'm3', ...place, occupancy: unpriced }];
+  await standIn.setUp({ organisation: { ref: 'harbour' }, meters });
+  await july.advance('recalculate');
+  await openRun();
+  const acknowledgeButtons = () => screen.queryAllByRole('button', { name: /^Acknowledge/ });
+
+  await press('Review checks');
+  await screen.findByText('This blocks Approve.');
+  expect(acknowledgeButtons()).toHaveLength(0);
+  await press('Next: Implausible jump');
+  await screen.findByText('Each of these is acknowledged on its own.');
+  expect(acknowledgeButtons()).toHaveLength(1);
+});
+
+test('a run whose total is not the sum of its bills says Total mismatch', async () => {
+  const july = await draftJuly(standIn);
+  tamperWith(july.path, async (real) => ({ ...(await real()), total: 122.52 }));
+  await openRun();
+  await screen.findByText('Total mismatch');
+  await screen.findByText(/^The bills add up to £122\.50/);
 });
 
 test('a credit is checked, added once despite a lost reply, and exported', async () => {

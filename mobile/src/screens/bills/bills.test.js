@@ -103,7 +103,7 @@ test('a PDF opened once is kept sealed, opens offline, and is erased at sign-out
   await waitFor(() => expect(shared).toMatchObject([{ mimeType: 'application/pdf', bytes: pdf }]));
 
   await cacheIsStored('"issuer"');
-  await setNetwork(false);
+  setNetwork(false);
   await relaunch();
   await renderApp();
   expect(readablePdfs()).toEqual([]);
