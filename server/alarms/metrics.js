@@ -3,16 +3,13 @@ import { convertUnit, unitFamily } from '#rules/units';
 import { amountBefore, MICRO } from '../metering/amounts.js';
 import { kwOf, liveValueOf } from '../metering/meterStates.js';
 import { loadPowerSamples } from '../metering/powerSamples.js';
+import { rateAtEndOf } from '../metering/rates.js';
 import { Timeline } from '../metering/timeline.js';
-import { HOUR, MINUTE } from '../support/calendar.js';
 
 // Each metric tells, for one meter in a MeterView:
 //   valueOf     its value now, or null if unknown
 //   knownUntil  the instant up to which its readings vouch for that value
 //   historyOf   `{at, value}` changes, in time order, that cover the time since `from`
-
-// The same span as the live value of a meter that sends no power.
-const RATE_OVER = 5 * MINUTE;
 
 const stateOf = (meter, view) => view.states.get(meter.id);
 const isEnergy = (meter) => unitFamily(meter.unit) === 'energy';
@@ -42,13 +39,7 @@ function withGaps(samples, now) {
 
 function ratesOf(meter, measures) {
   return measures.map((measure, index) => {
-    let { from, amount } = measure;
-    for (let back = index - 1; measure.to - from < RATE_OVER; back -= 1) {
-      if (measures[back]?.to !== from) break;
-      from = measures[back].from;
-      amount += measures[back].amount;
-    }
-    const rate = amount / MICRO / ((measure.to - from) / HOUR);
+    const rate = rateAtEndOf(measures, index);
     const value = kwOf(meter, isEnergy(meter) ? convertUnit(rate, meter.unit, 'kWh') : rate);
     // Across a gap only the mean is known, not that the load was there throughout.
     return { at: measure.estimated ? measure.to : measure.from, value, seenAt: measure.to };

@@ -1,16 +1,23 @@
-import { isOffline, OFFLINE_AFTER_MS } from '#rules/presence';
+import { OFFLINE_AFTER_MS } from '#rules/presence';
 import { stayAt } from '../estate/loadEstate.js';
-import { MINUTE } from '../support/calendar.js';
+import { HOUR, MINUTE } from '../support/calendar.js';
 import { groupBy } from '../support/collections.js';
 import { newAlarm } from './alarmChanges.js';
 import { outageNotice, silenceMessage } from './wording.js';
 
-// A meter that reports every 15 minutes is often a moment late, and that is not worth a notice.
+// A meter that is only a moment late is not worth a notice.
 export const SETTLE_MS = 4000;
 // Meters that fell silent this close together are one incident.
 const TOGETHER_MS = 2 * MINUTE;
 
 const heardAt = (meter, view) => view.states.get(meter.id)?.liveSeenAt ?? null;
+
+/** When a meter's silence becomes an outage. One that always reports slowly must be overdue too. */
+function lapsesAt(meter, view) {
+  const { liveSeenAt, arrivedAt, usualWait } = view.states.get(meter.id) ?? {};
+  const overdueAt = usualWait ? arrivedAt + Math.min(usualWait, HOUR) * 1.5 : 0;
+  return Math.max((liveSeenAt ?? 0) + OFFLINE_AFTER_MS, overdueAt);
+}
 
 /**
  * Whether another of the site's meters is about to count as offline too. That is known ahead, since
@@ -19,7 +26,7 @@ const heardAt = (meter, view) => view.states.get(meter.id)?.liveSeenAt ?? null;
 function moreWillFollow(site, view, raisedAt) {
   const isEarly = view.now - raisedAt < TOGETHER_MS;
   const isAboutToLapse = (meter) => {
-    const left = heardAt(meter, view) + OFFLINE_AFTER_MS - view.now;
+    const left = lapsesAt(meter, view) - view.now;
     return left >= 0 && left < TOGETHER_MS;
   };
   // A gateway that polls its meters in turn loses them over many minutes; a working one is heard.
@@ -63,7 +70,7 @@ export function judgeOutages(site, { view, openAlarms, changes }) {
     const seenAt = heardAt(meter, view);
     if (seenAt === null) continue;
     let alarm = openAlarms.get(meter.id);
-    if (!isOffline(seenAt, view.now)) {
+    if (view.now <= lapsesAt(meter, view)) {
       if (alarm) changes.cleared.push({ ...alarm, why: `${meter.name} is reporting again.` });
       continue;
     }

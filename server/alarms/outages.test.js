@@ -41,6 +41,15 @@ test('a meter that is only a moment late makes no notice', async (t) => {
   assert.deepEqual(await noticesOf(operator), []);
 });
 
+test('a meter that reports each quarter hour, a little late, is out only once overdue', async (t) => {
+  const { after } = await watchedMarina(t);
+  for (const minutes of [0, 15, 15]) await after(minutes, { power: 1, ago: 2 });
+  assert.deepEqual(await after(14.5), []);
+  assert.deepEqual(await after(0.5, { power: 1, ago: 2 }), []);
+  assert.deepEqual(await after(22), []);
+  assert.deepEqual(await after(1), ['active']);
+});
+
 for (const [spread, minutes] of [
   ['some seconds', 0.75],
   ['ten minutes', 10],

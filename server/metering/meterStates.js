@@ -12,6 +12,8 @@ export const blankState = (meter) => ({
   lastSeenAt: null,
   liveSeenAt: null,
   arrivedAt: null,
+  lastWait: null,
+  usualWait: null,
   power: null,
   powerAt: null,
   rate: null,

@@ -1,14 +1,12 @@
 import { insertRows } from '../db/bulk.js';
 import { recordEvents } from '../events/recordEvents.js';
-import { HOUR, MINUTE, periodOfDay, shiftPeriod } from '../support/calendar.js';
-import { MICRO } from './amounts.js';
+import { periodOfDay, shiftPeriod } from '../support/calendar.js';
 import { hasOverlap, OVERLAP_DEPTH } from './overlaps.js';
+import { rateAtEndOf } from './rates.js';
 import { packSlots } from './slots.js';
 import { spreadOverDays } from './spreadOverDays.js';
 import { extentOf, reachesBeyond } from './timeline.js';
 
-// A coarse register read every few seconds moves in jerks, so its rate is a mean over this long.
-const RATE_OVER = 5 * MINUTE;
 const MOST_DAYS_HELD = 4000;
 
 export const wholeDays = ({ calendar }, { from, to }) => ({
@@ -34,13 +32,7 @@ export async function lockSites(trx, meters) {
 function noteLatestRate(state, measures) {
   const last = measures.at(-1);
   if (!last || last.to < state.rateAt) return;
-  let { from, amount } = last;
-  for (let index = measures.length - 2; last.to - from < RATE_OVER; index -= 1) {
-    if (measures[index]?.to !== from) break;
-    from = measures[index].from;
-    amount += measures[index].amount;
-  }
-  state.rate = amount / MICRO / ((last.to - from) / HOUR);
+  state.rate = rateAtEndOf(measures, measures.length - 1);
   state.rateAt = last.to;
 }
 

@@ -10,6 +10,8 @@ const FIRST_AND_LAST_FOUR = {
 // Enough to tell whether power crossed a threshold within the slot.
 const ENDS_AND_EXTREMES = {
   most: 4,
+  // Alarms need to know exactly when a recent crossing happened.
+  spare: 64,
   choose(start, end, values) {
     let lowest = start;
     let highest = start;

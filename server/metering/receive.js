@@ -13,6 +13,17 @@ function widen(span, from, to) {
   if (to > span.to) span.to = to;
 }
 
+function noteArrival(state, seenAt, now) {
+  if (now - seenAt < LIVE_WITHIN && seenAt > state.liveSeenAt) {
+    const wait = state.liveSeenAt === null ? null : now - state.arrivedAt;
+    // The shorter of two waits, so that one outage is not taken for the meter's pace.
+    state.usualWait = Math.min(wait, state.lastWait);
+    state.lastWait = wait;
+    state.liveSeenAt = seenAt;
+  }
+  state.arrivedAt = now;
+}
+
 /**
  * Puts one meter's readings, in time order, into its loaded pages and state. Gives how many were
  * new or corrections, and the spans in which intervals and register reads changed.
@@ -55,8 +66,7 @@ export function receive({ pages, state }, readings, { now, live }) {
   }
   const seenAt = Math.min(newest, now);
   state.lastSeenAt = latest(state.lastSeenAt, seenAt);
-  if (live) state.arrivedAt = now;
-  if (live && now - seenAt < LIVE_WITHIN) state.liveSeenAt = latest(state.liveSeenAt, seenAt);
+  if (live) noteArrival(state, seenAt, now);
 
   if (intervals.from < intervals.to) {
     // Rounding carries forward, so the later intervals of a page may move by a millionth.

@@ -72,8 +72,11 @@ export class Series {
     return true;
   }
 
-  /** Where a slot has more than `most` values, keeps those at the indexes that `choose` gives. */
-  thin({ most, choose }) {
+  /**
+   * Where a slot has more than `most` values, keeps those at the indexes that `choose` gives. Slots
+   * that hold any of the newest `spare` values are left whole.
+   */
+  thin({ most, spare = 0, choose }) {
     const { times, values } = this;
     let kept = 0;
     const keep = (index) => {
@@ -84,7 +87,8 @@ export class Series {
     for (let start = 0, end = 0; start < times.length; start = end) {
       const slotEnd = times[start] - (times[start] % SLOT) + SLOT;
       while (end < times.length && times[end] < slotEnd) end += 1;
-      if (end - start > most) choose(start, end, values).forEach(keep);
+      if (end - start > most && end <= times.length - spare)
+        choose(start, end, values).forEach(keep);
       else for (let index = start; index < end; index += 1) keep(index);
     }
     times.length = kept;

@@ -43,6 +43,8 @@ export async function up(db, types) {
     .addColumn('lastSeenAt', 'bigint')
     .addColumn('liveSeenAt', 'bigint')
     .addColumn('arrivedAt', 'bigint')
+    .addColumn('lastWait', 'bigint')
+    .addColumn('usualWait', 'bigint')
     .addColumn('power', 'double precision')
     .addColumn('powerAt', 'bigint')
     .addColumn('rate', 'double precision')
