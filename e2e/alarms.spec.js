@@ -95,7 +95,7 @@ test('an alarm is acknowledged, and shows in health and history', async ({ page,
   await shown(page, 'Fully online: 0 of 1');
   await shown(page, '16 min');
   await expectAccessible(page);
-  await page.getByRole('link', { name: /back/i }).click();
+  await page.getByRole('button', { name: 'Go back' }).click();
 
   await button(page, /Event history/).click();
   await shown(page, 'Alarm acknowledged');

@@ -7,6 +7,14 @@ import { createRoot } from 'react-dom/client';
 import { formatQuantity } from '../shared/format';
 import { ListRow, ListScreen } from '../shared/ui';
 import { hostedAsTab } from './navigation/hostedAs';
+// On the web a module runs at its first use, unless it is imported like this.
+import '@react-native-community/netinfo';
+import '../features/liveFigures/Attention';
+import '../features/liveFigures/Headline';
+import '../features/notices/NoticeHost';
+import '../shared/cache/keepCache';
+import './navigation/AppNavigator';
+import './navigation/RoleTabs';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();

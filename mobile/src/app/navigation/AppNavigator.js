@@ -8,6 +8,7 @@ import {
 } from '../../shared/navigation/navigationRef';
 import { useResumedNavigation } from '../useResumedNavigation';
 import { alarmScreens } from './alarmScreens';
+import { backButton } from './backButton';
 import { billingScreens } from './billingScreens';
 import { dashboardScreens } from './dashboardScreens';
 import { estateScreens } from './estateScreens';
@@ -26,14 +27,12 @@ const SCREENS = [
   ...unlockScreens,
 ];
 
-const STACK_OPTIONS = {
+const stackOptions = ({ navigation }) => ({
   headerTitleAlign: 'center',
   headerTitleStyle: { fontSize: 17 },
   headerShadowVisible: false,
-  headerBackButtonDisplayMode: 'minimal',
-  // Its jump back by several screens would pass by a form's question about unsaved changes.
-  headerBackButtonMenuEnabled: false,
-};
+  ...backButton(navigation),
+});
 
 const DOCUMENT_TITLE = {
   formatter: (options, route) => `${options?.title ?? route?.name} – Energy Companion`,
@@ -50,7 +49,7 @@ export function AppNavigator({ children }) {
       onReady={openWaitingScreen}
       {...useResumedNavigation()}
     >
-      <Stack.Navigator screenLayout={hostedInStack} screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenLayout={hostedInStack} screenOptions={stackOptions}>
         <Stack.Screen name={TABS_ROUTE} component={RoleTabs} options={{ headerShown: false }} />
         {screens.map(({ name, title, component, options }) => (
           <Stack.Screen
