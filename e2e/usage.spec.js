@@ -41,7 +41,7 @@ test('usage adds up like with like, by period and by meter', async ({ page, stan
   await choose(page, 'Month');
   await page.getByRole('button', { name: 'Earlier period' }).click();
   await figure('3,360 kWh');
-  await expect(page.getByText('No readings from January 2026 to compare with.')).toHaveCount(2);
+  await expect(page.getByText('No readings in January 2026 to compare with.')).toHaveCount(2);
 
   await openTab(page, 'Account');
   await page.getByRole('button', { name: /Cafe kitchen/ }).click();

@@ -53,4 +53,6 @@ export const renderWithTheme = (element) =>
   );
 
 /** False is airplane mode: NetInfo says so, and no request leaves the phone. */
-export const setNetwork = (connected) => act(() => setConnected(connected));
+export function setNetwork(connected) {
+  act(() => setConnected(connected));
+}

@@ -26,8 +26,8 @@ const BARS = {
 
 function describePrevious({ previousTotal, comparable, unit }, period, unfinished) {
   const name = nameOfPeriod(shiftPeriod(period, -1));
-  if (previousTotal === null) return `No readings from ${name} to compare with.`;
   const when = `${unfinished ? 'by this point ' : ''}${period.span === 'day' ? 'on' : 'in'} ${name}`;
+  if (previousTotal === null) return `No readings ${when} to compare with.`;
   const caveat = comparable ? '' : ' The readings do not cover both periods in full.';
   return `${formatQuantity(previousTotal, unit)} ${when}.${caveat}`;
 }

@@ -63,7 +63,7 @@ test('an offline rule on a meter needs no threshold; edits need a connection', a
   fireEvent.press(await screen.findByText('Chandlery power Offline'));
 
   await button('Delete rule');
-  await setNetwork(false);
+  setNetwork(false);
   expect(await button('Save rule')).toBeDisabled();
   expect(await button('Delete rule')).toBeDisabled();
 });

@@ -34,9 +34,9 @@ test('a hand read is checked, kept through a failure and offline, then saved', a
   await screen.findByText(/went wrong|problem/i);
   expect((await meter.get()).register).toBeNull();
 
-  await setNetwork(false);
+  setNetwork(false);
   await screen.findByRole('button', { name: 'Save read', disabled: true });
-  await setNetwork(true);
+  setNetwork(true);
   await screen.findByRole('button', { name: 'Save read', disabled: false });
   await press('Save read');
   await screen.findByText(/^Read saved for 15 Aug 2024, 13:0/);

@@ -20,6 +20,9 @@ function kindOf(status) {
   return KINDS[status] ?? (status >= 500 ? 'server' : 'invalid');
 }
 
+/** After these answers, what was loaded before must be neither shown nor kept. */
+export const withdrawsData = (error) => error?.kind === 'forbidden' || error?.kind === 'missing';
+
 /** A failed call, with a message fit to show. No `response` means a timeout or a lost connection. */
 export class ApiError extends Error {
   constructor(response) {

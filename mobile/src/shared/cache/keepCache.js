@@ -3,6 +3,7 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
+import { withdrawsData } from '../api/errors';
 import { sealedStorage } from '../auth';
 import { packCache } from './packCache';
 
@@ -10,11 +11,13 @@ const MAX_AGE_MS = 90 * 24 * 3_600_000;
 
 const dehydrateOptions = {
   // By default one failed refresh would drop the very data that offline use needs.
-  shouldDehydrateQuery: (query) => query.state.data !== undefined && query.meta?.persist !== false,
+  shouldDehydrateQuery: ({ state, meta }) =>
+    state.data !== undefined && meta?.persist !== false && !withdrawsData(state.error),
   shouldDehydrateMutation: () => false,
 };
 
-const changesData = (event) => event.type === 'removed' || event.action?.type === 'success';
+const changesData = ({ type, action }) =>
+  type === 'removed' || action?.type === 'success' || withdrawsData(action?.error);
 
 /**
  * Fills the client from sealed storage, then stores each change until `stop()`. A cache written

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { signInWith } from '../../../testing/signIn';
+import { ApiError } from '../api/errors';
 import { sealedStorage } from '../auth';
 import { keepCache } from './keepCache';
 import { CACHE_BYTES } from './packCache';
@@ -45,6 +46,15 @@ test('data outlives a failed refresh, for its owner alone', async () => {
   expect(client.getQueryState(['dashboard'])).toMatchObject({ data: { liveKw: 5 }, error: null });
   expect(client.getQueryData(['search'])).toBeUndefined();
   expect((await launch('bob')).client.getQueryData(['dashboard'])).toBeUndefined();
+});
+
+test('data that the server has since refused is not kept', async () => {
+  await runWith(async (client) => {
+    client.setQueryData(['bill'], { total: 35 });
+    const refuse = () => Promise.reject(new ApiError({ status: 403 }));
+    await client.prefetchQuery({ queryKey: ['bill'], queryFn: refuse });
+  });
+  expect((await launch('ada')).client.getQueryData(['bill'])).toBeUndefined();
 });
 
 test('long lists stay within the limit, and do not crowd out older small answers', async () => {

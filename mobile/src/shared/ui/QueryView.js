@@ -1,11 +1,8 @@
+import { withdrawsData } from '../api/errors';
 import { Notice } from './Notice';
 import { ErrorState, LoadingState } from './States';
 
-// After these answers, what was loaded before must no longer be shown.
-const WITHDRAWN = ['forbidden', 'missing'];
-
-export const hasDataToShow = (query) =>
-  query.data !== undefined && !WITHDRAWN.includes(query.error?.kind);
+export const hasDataToShow = (query) => query.data !== undefined && !withdrawsData(query.error);
 
 /** What stands in the place of a query's data while there is none to show. */
 export function NoData({ query, loading }) {
