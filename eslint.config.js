@@ -23,7 +23,12 @@ const importDirection = [
     from: `${layer('features')}/*/requests.js`,
     message: 'A screen uses hooks and never calls the API.',
   },
-  { target: './mobile/src', from: './server', message: 'Shared logic belongs in rules/.' },
+  {
+    target: './mobile/src',
+    from: './server',
+    except: ['./testing'],
+    message: 'Shared logic belongs in rules/.',
+  },
 ];
 
 export default defineConfig(

@@ -7,7 +7,6 @@ import { gunzipSync } from 'node:zlib';
 import { buildServer } from '../http/buildServer.js';
 import { storeReadings } from '../metering/storeReadings.js';
 import { openPlatform } from '../platform.js';
-import { prepareOnIngest } from './prepareOnIngest.js';
 import { liveSite, steady } from './testing/liveSite.js';
 
 test('each answer has every reading acknowledged before it, however calls overlap', async (t) => {
@@ -52,18 +51,8 @@ test('late readings, corrections and a changed multiplier all show at once', asy
 });
 
 test('an ingest prepares the figures only while someone is reading them', async (t) => {
-  const { read, platform, gateway, minutesAgo } = await liveSite(t);
-  const app = await buildServer(platform, {
-    prepare: (server) => prepareOnIngest(server, platform),
-  });
-  t.after(() => app.close());
-  const ingest = (power) =>
-    app.inject({
-      method: 'POST',
-      url: '/api/ingest',
-      headers: { authorization: `Bearer ${gateway.key}` },
-      payload: { readings: [{ serial: 'M', at: minutesAgo(0), power }] },
-    });
+  const { read, platform, send, minutesAgo } = await liveSite(t);
+  const ingest = (power) => send([{ serial: 'M', at: minutesAgo(0), power }]);
   const { mock } = t.mock.method(platform.db, 'executeQuery');
   async function readsMeters(work) {
     mock.resetCalls();

@@ -7,6 +7,7 @@ import { accountPages, accountRoutes } from '../accounts/routes.js';
 import { alarmRoutes } from '../alarms/routes.js';
 import { billingRoutes } from '../billing/routes.js';
 import { crashRoutes } from '../crashes/routes.js';
+import { prepareOnIngest } from '../dashboard/prepareOnIngest.js';
 import { dashboardRoutes } from '../dashboard/routes.js';
 import { estateRoutes } from '../estate/routes.js';
 import { eventRoutes } from '../events/routes.js';
@@ -64,6 +65,7 @@ const SECURITY_HEADERS = {
 
 async function api(app, platform) {
   guardRoutes(app, platform);
+  prepareOnIngest(app, platform);
   app.addHook('onRequest', (request, reply, done) => {
     // Android would otherwise keep answers in a disk cache that outlives the account.
     reply.header('cache-control', 'no-store');
