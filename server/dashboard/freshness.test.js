@@ -4,7 +4,6 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
-import { buildServer } from '../http/buildServer.js';
 import { storeReadings } from '../metering/storeReadings.js';
 import { openPlatform } from '../platform.js';
 import { liveSite, steady } from './testing/liveSite.js';
