@@ -11,7 +11,7 @@ export function AmountRows({ rows }) {
     <Fragment key={index}>
       {index > 0 && <Divider />}
       <Stack accessible gap={2}>
-        <Row gap="md" style={styles.row}>
+        <Row gap="between" style={styles.row}>
           <Text variant="label" style={styles.words}>
             {title}
           </Text>

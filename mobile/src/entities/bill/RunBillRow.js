@@ -20,7 +20,7 @@ function LineDigest({ lines, currency }) {
   return (
     <Stack gap={2}>
       {shown.map((line, index) => (
-        <Row key={index} gap="md" style={styles.line}>
+        <Row key={index} gap="between" style={styles.line}>
           <Text variant="secondary" style={styles.description}>
             {line.description}
             {line.stayIndex !== null && line.kind !== 'fixed' && ` • ${lineQuantity(line)}`}

@@ -27,7 +27,7 @@ export function StayCard({ stay, lines, currency, onOpenMeter }) {
   const caveats = stayCaveats(stay);
   return (
     <Card>
-      <Row gap="md">
+      <Row gap="between">
         <MeterBadge kind={stay.kind} size={40} />
         <Stack gap={2} style={styles.words}>
           <Text variant="strong" role="heading" aria-level={3}>

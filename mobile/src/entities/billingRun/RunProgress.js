@@ -46,8 +46,8 @@ export function RunProgress({ status }) {
 }
 
 const useStyles = themedStyles(({ colors, tones }) => ({
-  row: { flexDirection: 'row', marginHorizontal: -space.sm },
-  step: { flex: 1, alignItems: 'center', gap: space.xs },
+  row: { flexDirection: 'row', marginHorizontal: -space.snug },
+  step: { flex: 1, alignItems: 'center', gap: space.tight },
   line: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch' },
   track: { flex: 1, height: 2, backgroundColor: colors.fieldBorder },
   mark: {

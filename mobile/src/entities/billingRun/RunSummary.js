@@ -23,7 +23,7 @@ export function RunSummary({ run }) {
         subtitle={billCounts(run)}
         status={<StatusPill tone={tone} label={label} />}
       />
-      <Stack gap="xs">
+      <Stack gap="tight">
         <Text variant="display" testID="run-total">
           {formatMoney(run.total, run.currency)}
         </Text>

@@ -20,7 +20,7 @@ export function EntryPage({ icon, tone, title, subtitle, children }) {
   return (
     <Screen centered>
       <Animated.View testID="entry-page" style={[styles.page, { opacity }]}>
-        <Stack gap="sm" style={styles.heading}>
+        <Stack gap="snug" style={styles.heading}>
           {icon ? <IconBadge icon={icon} tone={tone} size={72} /> : <AppMark />}
           <Text variant="display" center role="heading" style={styles.title}>
             {title}
@@ -36,8 +36,8 @@ export function EntryPage({ icon, tone, title, subtitle, children }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  page: { alignSelf: 'center', width: '100%', maxWidth: 420, gap: space.md },
-  heading: { alignItems: 'center', marginBottom: space.md },
-  title: { alignSelf: 'stretch', marginTop: space.sm },
+  page: { alignSelf: 'center', width: '100%', maxWidth: 420, gap: space.between },
+  heading: { alignItems: 'center', marginBottom: space.between },
+  title: { alignSelf: 'stretch', marginTop: space.snug },
   subtitle: { alignSelf: 'stretch', color: colors.secondary },
 }));

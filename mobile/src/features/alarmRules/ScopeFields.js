@@ -69,6 +69,6 @@ export function ScopeFields({ form, sites, meter, onPickMeter }) {
 }
 
 const styles = StyleSheet.create({
-  box: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
+  box: { gap: space.snug, paddingHorizontal: space.between, paddingVertical: space.snug },
   name: { flex: 1 },
 });

@@ -14,7 +14,7 @@ export function SeriesList({ comparison, today, onChange }) {
       {series.map((each, index) => (
         <Fragment key={each.key}>
           {index > 0 && <Divider />}
-          <Row gap="md">
+          <Row gap="between">
             <SeriesDot index={index} />
             <View style={styles.words}>
               <Text variant="label">{each.source.name}</Text>
@@ -43,5 +43,5 @@ export function SeriesList({ comparison, today, onChange }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 2, paddingRight: 4 },
-  words: { flex: 1, paddingVertical: space.sm },
+  words: { flex: 1, paddingVertical: space.snug },
 });

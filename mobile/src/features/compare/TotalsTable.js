@@ -10,13 +10,13 @@ export function TotalsTable({ lines, likeForLike, unfinished }) {
       <Text variant="strong" role="heading" aria-level={2}>
         Totals
       </Text>
-      <Stack gap="sm" role="table" aria-label="Totals">
+      <Stack gap="snug" role="table" aria-label="Totals">
         {lines.map(({ name, total, unit }, index) => {
           const change = index > 0 && likeForLike && formatChange(total, first.total);
           return (
-            <Stack gap="sm" key={index}>
+            <Stack gap="snug" key={index}>
               <Divider />
-              <Row gap="md" role="row">
+              <Row gap="between" role="row">
                 <SeriesDot index={index} />
                 <Text variant="secondary" role="rowheader" style={styles.name}>
                   {name}

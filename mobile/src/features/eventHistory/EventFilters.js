@@ -26,7 +26,7 @@ export function EventFilters({ filters, onChange }) {
   ];
   return (
     <>
-      <Row wrap gap="md">
+      <Row wrap gap="between">
         <View style={styles.half}>
           <Select
             label="Site"

@@ -14,9 +14,9 @@ const ZOOMS = [
 
 function PinKey({ pinned }) {
   return (
-    <Row wrap gap="md">
+    <Row wrap gap="between">
       {STATUSES.map((status) => (
-        <Row key={status} gap="xs">
+        <Row key={status} gap="tight">
           <PinMark status={status} icon="flash" />
           <Text variant="secondary">
             {statusLook({ status }).label} {pinned.filter((pin) => pin.status === status).length}

@@ -53,6 +53,6 @@ export function Attention({ place: { attention, counts }, whereIs, onOpen, onSee
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 2 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.between, paddingVertical: 10 },
   words: { flex: 1 },
 });

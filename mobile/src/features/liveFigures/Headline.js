@@ -53,7 +53,7 @@ export function Headline({ place }) {
         <Ink variant="secondary">{words.comparison}</Ink>
       </View>
       <LoadCurve curve={place.curve} dayName={words.dayName} pastName={words.pastName} />
-      <Row gap="xs" style={styles.coverage}>
+      <Row gap="tight" style={styles.coverage}>
         <Icon name={isWhole ? 'checkmark-circle' : 'warning'} size={14} color={colors.onSolid} />
         <Ink variant="caption" style={styles.shrinks}>
           {words.coverage}
@@ -67,11 +67,16 @@ const TOP_LEFT = { x: 0, y: 0 };
 const BOTTOM_RIGHT = { x: 0.6, y: 1 };
 
 const useStyles = themedStyles(({ colors }) => ({
-  card: { gap: space.md, padding: space.lg, paddingBottom: space.md, borderRadius: radius.card },
+  card: {
+    gap: space.between,
+    padding: space.inset,
+    paddingBottom: space.between,
+    borderRadius: radius.card,
+  },
   wrapping: { rowGap: 0 },
   load: { fontSize: 40, lineHeight: 48, letterSpacing: -1 },
   change: {
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.snug,
     borderRadius: radius.pill,
     backgroundColor: 'rgba(8, 47, 73, 0.35)',
   },

@@ -26,7 +26,7 @@ export function MeterSummary({ meter }) {
         status={<MeterStatus meter={meter} />}
       />
       <Divider />
-      <Row wrap gap="lg">
+      <Row wrap gap="inset">
         <Figure label="Live reading">{formatQuantity(meter.liveValue, meter.liveUnit)}</Figure>
         <Figure
           label={isSameDayThere(meter.asOf, meter.serverNow) ? 'Today' : formatDay(meter.asOf)}

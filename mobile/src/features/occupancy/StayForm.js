@@ -31,7 +31,7 @@ export function StayForm({ meter, stay, onInvite, onDone }) {
     if (agreed) remove.mutate(undefined, { onSuccess: () => finish('Stay removed.') });
   }
   const actions = (
-    <Stack gap="sm">
+    <Stack gap="snug">
       <Button variant="outline" icon="link" label="Invite to the app" onPress={onInvite} />
       <Button
         variant="plain"

@@ -122,6 +122,6 @@ export function CheckCard({ run, check, fixes }) {
 const styles = StyleSheet.create({
   fills: { flex: 1 },
   grows: { flexGrow: 1 },
-  link: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: TOUCH_TARGET },
-  remedy: { justifyContent: 'flex-start', gap: space.md },
+  link: { flexDirection: 'row', alignItems: 'center', gap: space.snug, minHeight: TOUCH_TARGET },
+  remedy: { justifyContent: 'flex-start', gap: space.between },
 });

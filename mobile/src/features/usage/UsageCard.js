@@ -61,7 +61,7 @@ export function UsageCard({ usage, period, today }) {
   const { label: name, icon, tone } = kindOf(usage);
   return (
     <Card>
-      <Row gap="md">
+      <Row gap="between">
         <IconBadge icon={icon} tone={tone} size={40} />
         <View style={styles.words}>
           <Text variant="strong" role="heading" aria-level={2}>

@@ -23,7 +23,7 @@ export function RunChecksScreen({ navigation, route }) {
       header={
         group && (
           <>
-            <Stack gap="xs">
+            <Stack gap="tight">
               <Text variant="section" role="heading" aria-level={2}>
                 {group.title}
               </Text>

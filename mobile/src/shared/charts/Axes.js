@@ -23,7 +23,8 @@ function valueLabels(grid) {
 const widthOf = (labels, textScale) =>
   Math.max(...labels.map((label) => label.length)) * CHARACTER_WIDTH * textScale;
 
-export const valueAxisWidth = (grid, textScale) => widthOf(valueLabels(grid), textScale) + space.sm;
+export const valueAxisWidth = (grid, textScale) =>
+  widthOf(valueLabels(grid), textScale) + space.snug;
 
 function AxisText({ style, palette, children }) {
   return (
@@ -62,9 +63,9 @@ export function IndexAxis({ count, tickAt, every, first = 0, scale, width, textS
       return { index, label: String(tickAt(index)) };
     });
   const labels = ticks(wanted).map((tick) => tick.label);
-  const room = widthOf(labels, textScale) + space.sm;
+  const room = widthOf(labels, textScale) + space.snug;
   const step = wanted * Math.ceil(room / (wanted * scale.band));
-  const leftOf = (index) => Math.max(-space.md, Math.min(width, scale.x(index) - room / 2));
+  const leftOf = (index) => Math.max(-space.between, Math.min(width, scale.x(index) - room / 2));
   return (
     <View style={{ height }}>
       {ticks(step).map(({ index, label }) => (

@@ -10,7 +10,7 @@ import { summarise } from './summarise';
 import { useMarks } from './useMarks';
 import { useTouchedIndex } from './useTouchedIndex';
 
-const USUAL_MARGINS = 2 * (space.screen + space.lg);
+const USUAL_MARGINS = 2 * (space.screen + space.inset);
 
 function coloured(series, palette) {
   const leading = series.filter((line) => !line.reference);
@@ -103,7 +103,7 @@ export function Chart({
 }
 
 const styles = StyleSheet.create({
-  body: { marginTop: space.md, marginBottom: space.xs, zIndex: 1 },
+  body: { marginTop: space.between, marginBottom: space.tight, zIndex: 1 },
   // Touches must land on the plot itself, so that their position is measured from its edge.
   layers: { flex: 1, pointerEvents: 'none' },
   gap: { position: 'absolute', top: 0, bottom: 0 },

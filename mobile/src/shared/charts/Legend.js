@@ -50,9 +50,9 @@ export function Legend({ series, unit, hasGaps, palette }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
-  keys: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: 2 },
-  key: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+  legend: { flexDirection: 'row', alignItems: 'flex-end', gap: space.snug },
+  keys: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.between, rowGap: 2 },
+  key: { flexDirection: 'row', alignItems: 'center', gap: space.tight, maxWidth: '100%' },
   name: { flexShrink: 1 },
   swatch: { width: 14, flexDirection: 'row', gap: 2 },
   dash: { flex: 1, height: 3, borderRadius: 1.5 },

@@ -62,7 +62,7 @@ export function FormScreen({
   );
   return (
     <Screen {...screen} footer={footer}>
-      <Stack gap="lg">
+      <Stack gap="inset">
         {children}
         {extraActions}
       </Stack>

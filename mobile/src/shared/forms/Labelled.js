@@ -6,7 +6,7 @@ import { InputBox } from '../ui/InputBox';
 /** A control under its label, with its error or else its hint beneath. */
 export function Labelled({ label, hint, error, children }) {
   return (
-    <Stack gap="xs">
+    <Stack gap="tight">
       <Text variant="label">{label}</Text>
       {children}
       {error ? (
@@ -32,4 +32,4 @@ export function TextBox({ label, hint, error, suffix, ...input }) {
   );
 }
 
-const styles = StyleSheet.create({ suffix: { marginRight: space.md } });
+const styles = StyleSheet.create({ suffix: { marginRight: space.between } });

@@ -55,6 +55,6 @@ const WEB_SELECT = { appearance: 'none', borderWidth: 0, borderRadius: 7, width:
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   text: { paddingRight: 40 },
-  arrow: { position: 'absolute', right: space.md },
+  arrow: { position: 'absolute', right: space.between },
   untouchable: { pointerEvents: 'none' },
 });

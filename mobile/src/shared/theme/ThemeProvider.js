@@ -2,13 +2,13 @@ import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { dark, light } from './palettes';
 
-const ThemeContext = createContext(light);
+const Palette = createContext(light);
 
 export function ThemeProvider({ children }) {
-  return <ThemeContext value={useColorScheme() === 'dark' ? dark : light}>{children}</ThemeContext>;
+  return <Palette value={useColorScheme() === 'dark' ? dark : light}>{children}</Palette>;
 }
 
-export const useTheme = () => useContext(ThemeContext);
+export const useTheme = () => useContext(Palette);
 
 /** Turns `(theme) => styles` into a hook. Each theme's sheet is made once, on first use. */
 export function themedStyles(describe) {

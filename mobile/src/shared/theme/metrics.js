@@ -1,4 +1,4 @@
-export const space = { xs: 6, sm: 8, md: 12, lg: 16, screen: 20, xl: 24 };
+export const space = { tight: 6, snug: 8, between: 12, inset: 16, screen: 20, loose: 24 };
 
 export const radius = { control: 8, card: 12, pill: 20 };
 

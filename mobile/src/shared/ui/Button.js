@@ -69,14 +69,14 @@ const styles = StyleSheet.create({
   button: {
     ...centred,
     flexDirection: 'row',
-    gap: space.sm,
+    gap: space.snug,
     minHeight: 48,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingHorizontal: space.inset,
+    paddingVertical: space.snug,
     borderRadius: radius.control,
     borderWidth: 1,
   },
-  compact: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md, gap: space.xs },
+  compact: { minHeight: TOUCH_TARGET, paddingHorizontal: space.between, gap: space.tight },
   label: { flexShrink: 1 },
   iconButton: { ...centred, width: TOUCH_TARGET, height: TOUCH_TARGET },
 });

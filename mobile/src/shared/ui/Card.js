@@ -9,8 +9,8 @@ export function Card({ style, ...props }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   card: {
-    gap: space.md,
-    padding: space.lg,
+    gap: space.between,
+    padding: space.inset,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,

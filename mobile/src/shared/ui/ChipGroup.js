@@ -54,7 +54,7 @@ export function ChipGroup({ label, options, value, onChange }) {
 
 const useStyles = themedStyles(({ colors, tones }) => ({
   strip: { flexGrow: 0, marginHorizontal: -space.screen },
-  chips: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.screen },
+  chips: { flexDirection: 'row', gap: space.snug, paddingHorizontal: space.screen },
   target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   chip: {
     paddingHorizontal: 14,

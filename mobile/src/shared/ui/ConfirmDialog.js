@@ -29,7 +29,7 @@ export function ConfirmDialog() {
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={decline}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <View role="alertdialog" aria-label={title} testID="confirm-dialog" style={styles.dialog}>
-          <Stack gap="sm">
+          <Stack gap="snug">
             <Text variant="section" role="heading">
               {title}
             </Text>
@@ -58,7 +58,7 @@ export function ConfirmDialog() {
 
 const useStyles = themedStyles(({ colors, dark }) => ({
   scrim: { backgroundColor: colors.scrim },
-  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.loose },
   dialog: {
     width: '100%',
     maxWidth: 400,
@@ -67,6 +67,6 @@ const useStyles = themedStyles(({ colors, dark }) => ({
     borderRadius: radius.card,
     backgroundColor: dark ? colors.card : colors.page,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.snug },
   button: { flexGrow: 1, flexShrink: 1 },
 }));

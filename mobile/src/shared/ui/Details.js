@@ -8,7 +8,7 @@ import { Text } from './Text';
 export function DetailHeader({ icon, tone, title, subtitle, status }) {
   const styles = useStyles();
   return (
-    <Row gap="lg">
+    <Row gap="inset">
       <IconBadge icon={icon} tone={tone} size={60} />
       <View style={styles.words}>
         <Text variant="section" role="heading" aria-level={2}>
@@ -44,12 +44,12 @@ export function DetailRows({ rows }) {
 const useStyles = themedStyles(({ colors }) => ({
   words: { flex: 1, gap: 2 },
   status: { marginTop: 4 },
-  rows: { marginVertical: -space.xs },
+  rows: { marginVertical: -space.tight },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: space.lg,
+    columnGap: space.inset,
     paddingVertical: 10,
   },
   ruled: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },

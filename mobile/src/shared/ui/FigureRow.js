@@ -27,7 +27,7 @@ export function FigureRow({ icon, title, subtitle, status, figure, lesser, child
   );
   return (
     <Card {...card}>
-      <Row gap="md">
+      <Row gap="between">
         <IconBadge icon={icon} size={cramped ? 40 : 50} />
         <View style={styles.words}>
           <Text variant="strong">{title}</Text>
@@ -45,5 +45,5 @@ export function FigureRow({ icon, title, subtitle, status, figure, lesser, child
 const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
   beside: { alignItems: 'flex-end', gap: 2, maxWidth: '40%' },
-  below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.between },
 });

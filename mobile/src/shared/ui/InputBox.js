@@ -51,8 +51,8 @@ export const useInputStyles = themedStyles(({ colors, tones }) => ({
   focusedInvalid: { boxShadow: `0 0 0 1px ${tones.danger.mark}` },
   text: {
     minHeight: 46,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    paddingHorizontal: space.between,
+    paddingVertical: space.snug,
     fontFamily: fonts.regular,
     fontSize: 16,
     color: colors.text,

@@ -3,11 +3,11 @@ import { space, useTheme } from '../theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
-export function Stack({ gap = 'md', style, ...props }) {
+export function Stack({ gap = 'between', style, ...props }) {
   return <View style={[{ gap: space[gap] ?? gap }, style]} {...props} />;
 }
 
-export function Row({ gap = 'sm', spread, wrap, style, ...props }) {
+export function Row({ gap = 'snug', spread, wrap, style, ...props }) {
   const layout = [styles.row, spread && styles.spread, wrap && styles.wrap];
   return <Stack gap={gap} style={[layout, style]} {...props} />;
 }
@@ -38,9 +38,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   spread: { justifyContent: 'space-between' },
   wrap: { flexWrap: 'wrap' },
-  section: { marginTop: space.md },
+  section: { marginTop: space.between },
   heading: { flexShrink: 1 },
   // The button keeps its touch target without making the heading taller or indented.
-  action: { marginVertical: -9, marginRight: -space.md },
+  action: { marginVertical: -9, marginRight: -space.between },
   divider: { height: StyleSheet.hairlineWidth },
 });

@@ -36,7 +36,7 @@ export function ListRow({
   );
   return (
     <Card style={selected && styles.selected} {...card}>
-      <Row gap="md">
+      <Row gap="between">
         {icon && <IconBadge icon={icon} tone={tone} size={cramped ? 40 : 50} />}
         <View style={styles.words}>
           <Text variant="strong">{title}</Text>
@@ -60,7 +60,7 @@ const useStyles = themedStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
+    gap: space.snug,
     marginTop: 4,
   },
 }));

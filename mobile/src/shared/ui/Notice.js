@@ -43,10 +43,10 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     gap: 10,
-    padding: space.md,
+    padding: space.between,
     borderRadius: radius.card,
     borderWidth: 1,
   },
   words: { flex: 1, gap: 2 },
-  action: { alignSelf: 'flex-start', marginTop: space.xs },
+  action: { alignSelf: 'flex-start', marginTop: space.tight },
 });

@@ -22,7 +22,7 @@ export function OfflineBanner({ query }) {
 const useStyles = themedStyles(({ tones }) => ({
   banner: {
     justifyContent: 'center',
-    paddingVertical: space.sm,
+    paddingVertical: space.snug,
     paddingHorizontal: space.screen,
     backgroundColor: tones.warning.tint,
     borderColor: `${tones.warning.mark}40`,

@@ -13,7 +13,13 @@ const column = { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' };
 
 /** The content container of whatever scrolls in a frame. */
 export const pageContent = StyleSheet.create({
-  page: { ...column, flexGrow: 1, gap: space.md, padding: space.screen, paddingTop: space.md },
+  page: {
+    ...column,
+    flexGrow: 1,
+    gap: space.between,
+    padding: space.screen,
+    paddingTop: space.between,
+  },
 }).page;
 
 function Actions({ actions }) {
@@ -65,7 +71,7 @@ export function ScreenFrame({ title, actions = [], refreshAction, footer, query,
         {children}
         {footer ? (
           <View style={styles.footer}>
-            <Stack gap="sm" style={styles.footerContent}>
+            <Stack gap="snug" style={styles.footerContent}>
               {footer}
             </Stack>
           </View>
@@ -80,11 +86,11 @@ const useStyles = themedStyles(({ colors }) => ({
   titleBar: {
     ...column,
     minHeight: 56,
-    paddingTop: space.sm,
+    paddingTop: space.snug,
     paddingLeft: space.screen,
     paddingRight: 10,
   },
   title: { flex: 1 },
   footer: { borderTopWidth: 1, borderTopColor: colors.border },
-  footerContent: { ...column, paddingHorizontal: space.screen, paddingVertical: space.md },
+  footerContent: { ...column, paddingHorizontal: space.screen, paddingVertical: space.between },
 }));

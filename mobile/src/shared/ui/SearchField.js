@@ -27,4 +27,4 @@ export function SearchField({ label, value, onChange, ...input }) {
   );
 }
 
-const styles = StyleSheet.create({ lens: { marginLeft: space.md, marginRight: -4 } });
+const styles = StyleSheet.create({ lens: { marginLeft: space.between, marginRight: -4 } });

@@ -40,7 +40,7 @@ const useStyles = themedStyles(({ colors, tones, dark }) => ({
     flexGrow: 1,
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.tight,
     borderRadius: radius.control,
   },
   chosen: {

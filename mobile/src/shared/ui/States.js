@@ -52,5 +52,5 @@ export function ErrorState({ error, onRetry }) {
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 32 },
   words: { maxWidth: 300 },
-  action: { marginTop: space.xs },
+  action: { marginTop: space.tight },
 });

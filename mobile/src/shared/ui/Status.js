@@ -20,7 +20,7 @@ export function StatusPill({ tone = 'neutral', label, icon }) {
 export function StatusDot({ tone = 'neutral', label }) {
   const { mark } = useTheme().tones[tone];
   return (
-    <Row gap="xs" style={styles.shrinks}>
+    <Row gap="tight" style={styles.shrinks}>
       <View style={[styles.dot, { backgroundColor: mark }]} />
       {label ? (
         <Text variant="secondary" tone={tone} style={styles.shrinks}>

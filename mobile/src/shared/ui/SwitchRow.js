@@ -29,6 +29,6 @@ export function SwitchRow({ label, description, value, onChange, disabled }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.between },
   words: { flex: 1, justifyContent: 'center', minHeight: TOUCH_TARGET, gap: 2 },
 });

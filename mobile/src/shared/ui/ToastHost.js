@@ -15,7 +15,7 @@ const LINGERING_MS = 6000;
 function Toast({ toast }) {
   const { message, title, tone, onPress } = toast;
   const { colors, tones } = useTheme();
-  const top = useSafeAreaInsets().top + space.sm;
+  const top = useSafeAreaInsets().top + space.snug;
   const [lift] = useState(() => new Animated.Value(-120));
 
   useEffect(() => {
@@ -81,13 +81,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     boxShadow: '0 6px 16px rgba(15, 23, 42, 0.25)',
   },
-  dismiss: { width: TOUCH_TARGET, justifyContent: 'center', paddingLeft: space.xs },
+  dismiss: { width: TOUCH_TARGET, justifyContent: 'center', paddingLeft: space.tight },
   toast: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
+    gap: space.between,
+    paddingHorizontal: space.inset,
     paddingVertical: 14,
   },
   words: { flex: 1 },
