@@ -1,15 +1,17 @@
-import { DAY, HOUR, MINUTE } from '../support/calendar.js';
+import { DAY, MINUTE } from '../support/calendar.js';
 import { toMicro } from './amounts.js';
 
 const CLIMBS_TO_CONFIRM = 2;
 const NEVER_A_GAP = 20 * MINUTE;
 const GAP_IN_USUAL_STEPS = 1.5;
+const STEPS_TO_SHOW_PACE = 3;
 
 const FRESH = JSON.stringify({
   at: null, // The last good read, and its value.
   value: null,
-  lastStep: HOUR, // The lengths of the last two steps, which show how often the meter is read.
-  stepBefore: HOUR,
+  lastStep: null, // The lengths of the last two steps, which show how often the meter is read.
+  stepBefore: null,
+  held: [], // A meter's first steps, which wait until they show that pace between them.
   fellAt: null,
   restart: null, // Reads near zero that may turn out to follow a reset or a wrap.
 });
@@ -35,10 +37,10 @@ export class RegisterCleaner {
     return JSON.stringify(this.#state);
   }
 
-  /** The last good read, and since when reads have been below it. */
+  /** The read up to which steps have been given out, and since when reads have been too low. */
   get position() {
-    const { at, value, fellAt } = this.#state;
-    return { at, value, fellAt };
+    const { at, value, fellAt, held } = this.#state;
+    return { at: held?.[0]?.from ?? at, value: held?.[0]?.opening ?? value, fellAt };
   }
 
   read(at, value) {
@@ -51,6 +53,7 @@ export class RegisterCleaner {
   finish() {
     while (this.#swaps.length > 0) this.#swap();
     this.#assumeWrap();
+    if (this.#state.held) this.#releaseHeld();
   }
 
   #swap() {
@@ -101,14 +104,28 @@ export class RegisterCleaner {
   }
 
   #step(to, closing, amount, reset = false) {
+    const { at: from, value: opening, held } = this.#state;
+    const step = { from, to, amount, opening, closing, estimated: false, reset };
+    if (!held) this.#giveOut(step);
+    else if (held.push(step) === STEPS_TO_SHOW_PACE) this.#releaseHeld();
+    this.#settle(to, closing);
+  }
+
+  #releaseHeld() {
+    const { held } = this.#state;
+    const pace = Math.min(DAY, ...held.map(({ from, to }) => to - from));
+    Object.assign(this.#state, { lastStep: pace, stepBefore: pace, held: null });
+    for (const step of held) this.#giveOut(step);
+  }
+
+  #giveOut(step) {
     const state = this.#state;
-    const length = to - state.at;
+    const length = step.to - step.from;
     const usual = Math.min(state.lastStep, state.stepBefore, DAY);
-    const estimated = length > NEVER_A_GAP && length > usual * GAP_IN_USUAL_STEPS;
-    this.#onStep?.({ from: state.at, to, amount, opening: state.value, closing, estimated, reset });
+    step.estimated = length > NEVER_A_GAP && length > usual * GAP_IN_USUAL_STEPS;
+    this.#onStep?.(step);
     state.stepBefore = state.lastStep;
     state.lastStep = length;
-    this.#settle(to, closing);
   }
 
   #settle(at, value) {
