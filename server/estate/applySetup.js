@@ -18,7 +18,7 @@ async function mergeEstate(trx, orgId, setup, plans) {
   checkEach(setup.tariffs, ['tariffs'], (tariff) => mergeTariff(draft, tariff));
   const withReadings = new Set((await loadStates(trx, { orgId })).keys());
   mergeMeters(draft, setup.meters, withReadings);
-  const savePlans = mergePlans(draft, plans);
+  const savePlans = mergePlans(draft, setup.sites, plans);
 
   const counts = await draft.save(trx);
   await savePlans(trx);

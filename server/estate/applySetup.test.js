@@ -62,6 +62,72 @@ test('what is left out is kept, and a key with no value is cleared', async (t) =
   assert.equal((await estate()).meters.size, 2);
 });
 
+test("a stay's tariff is kept if left out, and cleared if given with no value", async (t) => {
+  const { occupy, meter } = await harbourOn(t);
+  const tariff = async () => (await meter('E-1')).stays[0].tariff;
+  await occupy(chandlery());
+  assert.equal((await tariff()).ref, 'standard');
+  assert.deepEqual((await occupy(chandlery({ tariff: null }))).updated, { stays: 1 });
+  assert.equal(await tariff(), null);
+});
+
+test('every optional key of the organisation, a tenant and a meter can be cleared', async (t) => {
+  const { apply, estate } = await harbourOn(t);
+  const optional = {
+    organisation: { address: 'Quay', taxId: '1', contact: 'Sam', howToPay: 'Cash' },
+    tenant: { email: 'a@cafe.example', address: 'Quay', taxId: '2' },
+    meter: {
+      x: 1,
+      y: 1,
+      gateway: 'Hut',
+      wrapsAt: 9,
+      parent: 'M',
+      mqtt: { device: 'tasmota', topic: 'a' },
+    },
+  };
+  const mapped = (fields, valueOf) =>
+    Object.fromEntries(Object.keys(fields).map((key) => [key, valueOf(key, fields)]));
+  async function areSetAfter(valueOf) {
+    await apply({
+      organisation: { ref: 'harbour', ...mapped(optional.organisation, valueOf) },
+      tenants: [{ ref: 'cafe', ...mapped(optional.tenant, valueOf) }],
+      meters: [
+        { serial: 'M', ...place },
+        { serial: 'E-2', ...mapped(optional.meter, valueOf) },
+      ],
+    });
+    const { organisation, metersBySerial } = await estate();
+    const meter = metersBySerial.get('E-2');
+    const stored = { organisation, meter, tenant: meter.stays[0].tenant };
+    return new Set(
+      Object.entries(optional).flatMap(([name, fields]) =>
+        Object.keys(fields).map((key) => stored[name][key] !== null),
+      ),
+    );
+  }
+  assert.deepEqual(await areSetAfter((key, fields) => fields[key]), new Set([true]));
+  assert.deepEqual(await areSetAfter(() => null), new Set([false]));
+});
+
+test('an empty list of stays or swaps keeps them, and says so', async (t) => {
+  const { apply } = await harbourOn(t);
+  await apply(meters({ serial: 'E-1', swaps: { at: '2024-01-01', closing: 5, opening: 0 } }));
+  const { updated, notes } = await apply(meters({ serial: 'E-1', swaps: [], occupancy: null }));
+  assert.deepEqual(updated, {});
+  assert.match(notes.join(), /Kept 1 swap of E-1.*Kept 1 stay of E-1/);
+});
+
+test('in a tariff version, a key with no value is one left out', async (t) => {
+  const { apply } = await harbourOn(t);
+  const tiers = (last) => [
+    { upTo: 9, price: 1 },
+    { price: 2, ...last },
+  ];
+  await apply(charge({ type: 'tiered', tiers: tiers() }));
+  const spelledOut = { type: 'tiered', name: null, tiers: tiers({ upTo: null }) };
+  assert.deepEqual((await apply(charge(spelledOut, { taxRate: null }))).updated, {});
+});
+
 test('tariff versions are merged by date, in order', async (t) => {
   const { apply, estate } = await harbourOn(t);
   const version = (from, price) => ({ from, charges: [{ type: 'Energy', price }] });
@@ -120,6 +186,13 @@ const REFUSALS = [
   [meters({ serial: 'E-1', multiplier: '4 0' }), /"multiplier" must be a number.*not "4 0"/],
   [meters({ serial: 'E-1', multiplier: 0 }), /more than 0/],
   [meters({ serial: 'E-1', mqtt: { device: 'tasmota', topic: 'a', chanel: 1 } }), /chanel/],
+  [meters({ serial: 'E-1', multiplier: null }), /"multiplier" needs a value/],
+  [meters({ serial: 'E-1', mqtt: { device: 'json', topic: 'a' } }), /needs "register" or "power"/],
+  [
+    meters({ serial: 'E-1', mqtt: { device: 'tasmota', topic: 'a', time: 't' } }),
+    /takes no "time"/,
+  ],
+  [meters({ serial: 'E-1', mqtt: { device: 'tasmota', topic: 'a/#' } }), /no # or \+/],
   [meters({ serial: 'E-1' }, { serial: 'E-1' }), /given twice/],
   [meters({ serial: 'e-1', ...place }), /differ only in case/],
   [

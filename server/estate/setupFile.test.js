@@ -70,7 +70,7 @@ test('every problem is named with its file and line', async (t) => {
   await assert.rejects(apply(YAML, { org: 'other' }), /sets up "quay", not "other"/);
 });
 
-test('a plan is read from beside the setup file, and replaced when it changes', async (t) => {
+test('a plan is read from beside the setup file, replaced when it changes, and cleared', async (t) => {
   const { platform, write, apply } = await filesOn(t);
   const text = YAML.replace(
     'meters:',
@@ -86,9 +86,12 @@ test('a plan is read from beside the setup file, and replaced when it changes', 
   const png = Buffer.from('89504e470d0a1a0a', 'hex');
   await write('plan', png);
   assert.notEqual(await planHash(), first);
-  const stored = await platform.db
-    .selectFrom('floorPlans')
-    .select(['contentType', 'image'])
-    .execute();
-  assert.deepEqual(stored, [{ contentType: 'image/png', image: png }]);
+  const stored = () =>
+    platform.db.selectFrom('floorPlans').select(['contentType', 'image']).execute();
+  assert.deepEqual(await stored(), [{ contentType: 'image/png', image: png }]);
+
+  await apply(YAML);
+  assert.equal((await stored()).length, 1);
+  const { floors } = await apply(YAML.replace('meters:', '    plans:\nmeters:'));
+  assert.deepEqual([[...floors.values()][0].planHash, await stored()], [null, []]);
 });

@@ -1,13 +1,15 @@
 // What each kind of device publishes. `topics` lists where, and `values` finds in a message the
-// register, the power and the time, in the device's own `units`.
+// register, the power and the time, in the device's own `units`. `takes` lists the keys that its
+// `mqtt` entry may have besides `device` and `topic`.
 
 const isExport = (meter) => meter.direction === 'export';
 // These devices report flow towards the grid as negative power.
 const directed = (meter, power) => (isExport(meter) && power != null ? -power : power);
 
-function shelly({ componentsOf, power, register }) {
+function shelly({ takes, componentsOf, power, register }) {
   const statusTopic = ({ topic }, component) => `${topic}/status/${component}`;
   return {
+    takes,
     units: () => ({ register: 'Wh', power: 'W' }),
     topics: (source) => [
       `${source.topic}/events/rpc`,
@@ -40,6 +42,7 @@ const atPath = (message, path) =>
 
 export const DEVICES = {
   'shelly-em': shelly({
+    takes: ['channel'],
     componentsOf: ({ channel = 0 }) => [`em1:${channel}`, `em1data:${channel}`],
     power: 'act_power',
     register: { import: 'total_act_energy', export: 'total_act_ret_energy' },
@@ -50,6 +53,7 @@ export const DEVICES = {
     register: { import: 'total_act', export: 'total_act_ret' },
   }),
   tasmota: {
+    takes: ['channel'],
     units: () => ({ register: 'kWh', power: 'W' }),
     topics: ({ topic }) => [topic.endsWith('/SENSOR') ? topic : `tele/${topic}/SENSOR`],
     // Its `Time` has no zone, so it is not used.
@@ -72,6 +76,7 @@ export const DEVICES = {
     }),
   },
   json: {
+    takes: ['register', 'power', 'time'],
     units: ({ register, power }) => ({ register: register?.unit, power: power?.unit }),
     topics: ({ topic }) => [topic],
     values: ({ mqtt: { register, power, time } }, topic, message) => ({

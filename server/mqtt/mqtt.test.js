@@ -2,20 +2,12 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import net from 'node:net';
 import { test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Aedes } from 'aedes';
 import { liveValueOf, loadStates } from '../metering/meterStates.js';
 import { meteredSite, setupWith } from '../metering/testing/meteredSite.js';
 import { MINUTE } from '../support/calendar.js';
+import { eventually } from '../testing/eventually.js';
 import { startMqttJobs } from './jobs.js';
-
-async function until(check) {
-  for (let tries = 0; tries < 1500; tries += 1) {
-    if (await check()) return;
-    await sleep(10);
-  }
-  assert.fail(`Never came true: ${check}`);
-}
 
 async function startBroker(port = 0) {
   const broker = await Aedes.createBroker();
@@ -27,7 +19,7 @@ async function startBroker(port = 0) {
   );
   return {
     port: server.address().port,
-    hasSubscriber: (topic) => until(() => topics.has(topic)),
+    hasSubscriber: (topic) => eventually(() => assert.ok(topics.has(topic))),
     publish(topic, message, retain = false) {
       const payload = typeof message === 'string' ? message : JSON.stringify(message);
       return new Promise((done) => broker.publish({ topic, payload, retain }, done));
@@ -54,9 +46,9 @@ async function subscribedSite(t, sources, beforeConnecting) {
     return { ...state, live: liveValueOf(meter, state, site.platform.now()) };
   };
   rig.shows = (serial, register, live) =>
-    until(async () => {
+    eventually(async () => {
       const latest = await rig.latest(serial);
-      return latest.register === register && latest.live === live;
+      assert.deepEqual([latest.register, latest.live], [register, live]);
     });
   return Object.assign(rig, site);
 }
@@ -114,7 +106,9 @@ test('a retained message is never taken for a fresh one', async (t) => {
       await early.publish('stamped', { w: 500, t: now - 60 * MINUTE }, true);
     },
   );
-  await until(async () => (await latest('stamped')).lastSeenAt === platform.now() - 60 * MINUTE);
+  await eventually(async () =>
+    assert.equal((await latest('stamped')).lastSeenAt, platform.now() - 60 * MINUTE),
+  );
   await broker.publish('zigbee2mqtt/fresh', { energy: 2, power: 100 }, true);
   await shows('fresh', 2, 0.1);
   assert.equal((await latest('stamped')).live, null);

@@ -4,7 +4,7 @@ import { toIso } from '../support/calendar.js';
 import { chunksOf } from '../support/collections.js';
 import { testInstallation } from '../testing/installation.js';
 import { startMailServer } from '../testing/mailServer.js';
-import { eventually } from './testing/eventually.js';
+import { eventually } from '../testing/eventually.js';
 import {
   approvalOf,
   bodyOf,

@@ -74,7 +74,7 @@ export const dateOrTime = () =>
 /** A list. A lone item stands for a list of one, and an empty key for none. */
 export const listOf = (item, most) =>
   array(item)
-    .transform((_, given) => (given === null ? undefined : [given].flat()))
+    .transform((_, given) => (given === null ? [] : [given].flat()))
     .max(most, ({ path }) => `"${keyOf(path)}" can have at most ${most} entries.`);
 
 export const distinct = (list, key) =>
@@ -103,3 +103,11 @@ export function record(shape) {
       return createError({ path: `${path}.${key}`, message });
     });
 }
+
+/** A record that replaces the stored one whole, so a key with no value is the same as none. */
+export const wholeRecord = (shape) =>
+  record(shape).transform((given, _, schema) =>
+    given && schema.isType(given)
+      ? Object.fromEntries(Object.entries(given).filter(([, value]) => value !== null))
+      : given,
+  );

@@ -36,8 +36,18 @@ export async function readPlans(sites = [], baseDir) {
   return read;
 }
 
-/** Marks the floors whose plan is new, and gives a function that stores those plans. */
-export function mergePlans(draft, plans) {
+/** The floors whose plans go, because their site's `plans` is given with none in it. */
+function clearPlans(draft, sites = []) {
+  return sites
+    .filter(({ plans }) => plans?.length === 0)
+    .flatMap(({ ref }) => draft.sites.get(ref).buildings ?? [])
+    .flatMap((building) => building.floors)
+    .filter((floor) => draft.update('floors', floor, { planHash: null }).length > 0);
+}
+
+/** Marks the floors whose plan is new or gone, and gives a function that stores the change. */
+export function mergePlans(draft, sites, plans) {
+  const cleared = clearPlans(draft, sites);
   const rows = new Map();
   for (const { site, building, floor: name, image, contentType, hash } of plans) {
     const floor = draft.floorOf(draft.sites.get(site), building, name);
@@ -45,5 +55,9 @@ export function mergePlans(draft, plans) {
       rows.set(floor, { floorId: floor.id, contentType, image });
     }
   }
-  return (trx) => insertRows(trx, 'floorPlans', [...rows.values()], { replaceOn: ['floorId'] });
+  return async (trx) => {
+    for (const { id } of cleared)
+      await trx.deleteFrom('floorPlans').where('floorId', '=', id).execute();
+    await insertRows(trx, 'floorPlans', [...rows.values()], { replaceOn: ['floorId'] });
+  };
 }

@@ -1,3 +1,4 @@
+import { countOf } from '#rules/formatNumbers';
 import { unitFamily } from '#rules/units';
 import { DEVICES } from '../../mqtt/devices.js';
 import { instantIn } from '../localTime.js';
@@ -51,6 +52,13 @@ function mergeSwap(draft, meter, { at: time, closing, opening }) {
   draft.recounted.add(meter.id);
 }
 
+/** Stays and swaps are also made in the app, and bills rest on them, so a file removes none. */
+function noteKept(draft, meter, given, stored, noun) {
+  if (given?.length !== 0 || stored.length === 0) return;
+  const kept = `${countOf(stored.length, noun)} of ${meter.serial}`;
+  draft.notes.push(`Kept ${kept}. A file cannot remove one; the app can.`);
+}
+
 function mergeMeter(draft, given, path, withReadings) {
   const { serial, site, building, floor, parent, swaps, occupancy, ...columns } = given;
   const meter = draft.meters.get(serial) ?? createMeter(draft, given);
@@ -67,6 +75,8 @@ function mergeMeter(draft, given, path, withReadings) {
     draft.recounted.add(meter.id);
   }
   refuseWrongUnit(meter, path);
+  noteKept(draft, meter, swaps, meter.swaps, 'swap');
+  noteKept(draft, meter, occupancy, meter.stays, 'stay');
   checkEach(swaps, [...path, 'swaps'], (swap) => mergeSwap(draft, meter, swap));
   mergeStays(draft, meter, occupancy, path);
 }

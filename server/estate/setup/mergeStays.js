@@ -8,8 +8,8 @@ import { at, checkEach } from './problems.js';
 const wouldReopen = (stay, endsAt) =>
   stay.endsAt !== null && endsAt > stay.endsAt && formerDatesOf(stay).ends.includes(endsAt);
 
-function updateStay(draft, stay, { tenant, tariff, endsAt }) {
-  draft.update('stays', stay, { tenantId: tenant.id, tariffId: tariff?.id });
+function updateStay(draft, stay, { tenant, tariffId, endsAt }) {
+  draft.update('stays', stay, { tenantId: tenant.id, tariffId });
   stay.tenant = tenant;
   if (endsAt !== null && !wouldReopen(stay, endsAt)) {
     draft.update('stays', stay, redated(stay, { endsAt }));
@@ -27,20 +27,20 @@ export function mergeStays(draft, meter, occupancy, meterPath) {
     ),
   );
   checkEach(occupancy, [...meterPath, 'occupancy'], (given, path) => {
-    const read = (key, how) => (given[key] ? at([...path, key], () => how(given[key])) : null);
+    const read = (key, how) => given[key] && at([...path, key], () => how(given[key]));
     const tenant = read('tenant', (ref) => draft.find('tenants', ref));
-    const tariff = read('tariff', (ref) => draft.find('tariffs', ref));
+    const tariffId = read('tariff', (ref) => draft.find('tariffs', ref).id);
     const startsAt = read('from', (text) => instantIn(meter.site, text));
-    const endsAt = read('to', (text) => endIn(meter.site, text));
+    const endsAt = read('to', (text) => endIn(meter.site, text)) ?? null;
 
     const sameStart = byStart.get(startsAt);
     const corrected = byFormerStart.get(`${tenant.id} ${startsAt}`);
     let stay = sameStart?.tenantId === tenant.id ? sameStart : (corrected ?? sameStart);
     if (stay?.path) throw invalid(`${meter.serial} has two stays from ${given.from}. Keep one.`);
     if (stay) {
-      updateStay(draft, stay, { tenant, tariff, endsAt });
+      updateStay(draft, stay, { tenant, tariffId, endsAt });
     } else {
-      const ids = { meterId: meter.id, tenantId: tenant.id, tariffId: tariff?.id };
+      const ids = { meterId: meter.id, tenantId: tenant.id, tariffId };
       stay = draft.create('stays', { ...ids, startsAt, endsAt, meter, tenant });
       meter.stays.push(stay);
       byStart.set(startsAt, stay);

@@ -1,7 +1,5 @@
 import { ValidationError } from 'yup';
 import { METER_KINDS, METER_UNITS } from '#rules/units';
-import { DEVICES } from '../../mqtt/devices.js';
-import { mqttSourceSchema } from '../../mqtt/source.js';
 import { isTimeZone } from '../../support/calendar.js';
 import {
   amount,
@@ -17,6 +15,7 @@ import {
   text,
   wholeNumber,
 } from './fields.js';
+import { mqttSchema } from './mqttSchema.js';
 import { SetupRefusal } from './problems.js';
 import { tariffSchema } from './tariffSchema.js';
 
@@ -98,9 +97,7 @@ const meter = record({
   parent: text(100).nullable(),
   direction: choice(['import', 'export']),
   swaps: listOf(swap, 1000),
-  mqtt: mqttSourceSchema
-    .shape({ device: choice(Object.keys(DEVICES)).required(missing) })
-    .nullable(),
+  mqtt: mqttSchema,
   occupancy: listOf(stay, 100_000),
 });
 

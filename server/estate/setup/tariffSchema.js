@@ -12,6 +12,7 @@ import {
   record,
   text,
   wholeNumber,
+  wholeRecord,
 } from './fields.js';
 
 const DAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
@@ -29,7 +30,7 @@ const quarterHour = holding(
 
 const when = filled(
   holding(
-    record({
+    wholeRecord({
       from: quarterHour,
       to: quarterHour,
       days: filled(choice(DAYS, Object.fromEntries(LONG_DAYS.map((day, n) => [day, DAYS[n]]))), 7),
@@ -45,7 +46,7 @@ const allButLastHave = (key) => (items) =>
   items.every((item, index) => (item?.[key] === undefined) === (index === items.length - 1));
 
 const tiers = holding(
-  filled(record({ name: text(), upTo: positive(1e12), price }), 20).required(missing),
+  filled(wholeRecord({ name: text(), upTo: positive(1e12), price }), 20).required(missing),
   'each have a higher "upTo" than the one before, and the last none',
   (items) =>
     allButLastHave('upTo')(items) &&
@@ -53,7 +54,7 @@ const tiers = holding(
 );
 
 const bands = holding(
-  filled(record({ name: text().required(missing), price, when }), 20).required(missing),
+  filled(wholeRecord({ name: text().required(missing), price, when }), 20).required(missing),
   'each have a "when", except the last, which takes all other times',
   allButLastHave('when'),
 );
@@ -70,13 +71,13 @@ const type = choice(Object.keys(CHARGES)).required(missing);
 const chargeOfType = new Map(
   Object.entries(CHARGES).map(([key, [name, fields]]) => [
     key.toLowerCase(),
-    record({ type, name: text().default(name), ...fields }),
+    wholeRecord({ type, name: text().default(name), ...fields }),
   ]),
 );
 const ofNoType = object({ type }).typeError(must('each have a type')).nonNullable(missing);
 const charge = lazy((given) => chargeOfType.get(`${given?.type}`.trim().toLowerCase()) ?? ofNoType);
 
-const version = record({
+const version = wholeRecord({
   from: holding(
     text().required(missing),
     'be a date such as 2024-06-01',
@@ -88,5 +89,5 @@ const version = record({
 
 export const tariffSchema = record({
   ref: text(100).required(missing),
-  versions: distinct(listOf(version, 1000), 'from'),
+  versions: distinct(filled(version, 1000), 'from'),
 });

@@ -10,7 +10,7 @@ export async function eventually(check) {
       return await check();
     } catch (error) {
       if (Date.now() > deadline) throw error;
-      await sleep(100);
+      await sleep(25);
     }
   }
 }
