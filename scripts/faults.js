@@ -16,7 +16,7 @@ if (!Number.isInteger(kills) || kills < 1 || kills > MOST_KILLS) {
 
 const installation = await createInstallation();
 try {
-  const { bills } = await killRepeatedly(installation, {
+  const { bills, mailed, repeats } = await killRepeatedly(installation, {
     kills,
     tenants: 200,
     report: console.log,
@@ -25,6 +25,7 @@ try {
   console.log(
     `${kills} kills on ${database}: no acknowledged reading lost, no step half done, bills numbered 1 to ${bills}.`,
   );
+  console.log(`All ${mailed} were mailed. Second copies, with the same Message-ID: ${repeats}.`);
 } finally {
   await installation.remove();
 }

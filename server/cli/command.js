@@ -31,7 +31,8 @@ export const withPlatform =
   async (...given) => {
     const command = given.at(-1);
     const options = command.opts();
-    const platform = await openPlatform(settingsFor(options));
+    // One statement of a large restore can take longer than a server should ever wait.
+    const platform = await openPlatform({ ...settingsFor(options), queryTimeoutMs: 0 });
     try {
       printResult(options, await work(platform, options, ...command.processedArgs));
     } finally {

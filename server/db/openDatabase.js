@@ -6,8 +6,9 @@ import { sqliteDialect } from './sqliteDialect.js';
 
 export const sqliteFileIn = (dataDir) => path.join(dataDir, 'emc.sqlite');
 
-async function dialectFor({ databaseUrl, dataDir }) {
-  if (databaseUrl) return (await import('./postgresDialect.js')).postgresDialect(databaseUrl);
+async function dialectFor({ databaseUrl, dataDir, queryTimeoutMs }) {
+  if (databaseUrl)
+    return (await import('./postgresDialect.js')).postgresDialect(databaseUrl, queryTimeoutMs);
   if (!dataDir) return sqliteDialect(':memory:');
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   return sqliteDialect(sqliteFileIn(dataDir));

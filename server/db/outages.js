@@ -1,9 +1,12 @@
 import { unavailable } from '../support/errors.js';
 
+export const QUERY_TIMED_OUT = 'Query read timeout';
+
 const FULL = /^(SQLITE_FULL|SQLITE_IOERR|ENOSPC|EDQUOT|53100)/;
-// PostgreSQL's classes for a broken connection (08), a shutdown (57P) and no resources (53).
+// PostgreSQL's classes for a broken connection (08), a shutdown (57P) and no resources (53), and
+// its code for a transaction that it gave up on (25P03).
 const AWAY =
-  /^(08...|57P0.|53[^1]..|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH)$/;
+  /^(08...|57P0.|25P03|53[^1]..|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH)$/;
 // What `pg` says, without a code, of a connection that has gone.
 const AWAY_MESSAGE =
   /^Connection terminated|^timeout exceeded when trying to connect|not queryable/;
@@ -18,7 +21,7 @@ export function asOutage({ code, message }) {
       'storage_full',
     );
   }
-  if (AWAY.test(code) || AWAY_MESSAGE.test(message)) {
+  if (AWAY.test(code) || AWAY_MESSAGE.test(message) || message === QUERY_TIMED_OUT) {
     return unavailable(
       'The database cannot be reached. Try again shortly.',
       'database_unavailable',

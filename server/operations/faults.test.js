@@ -1,15 +1,17 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
-import { once } from 'node:events';
-import net from 'node:net';
-import { pipeline } from 'node:stream';
 import { test } from 'node:test';
+import { sql } from 'kysely';
+import { openDatabase } from '../db/openDatabase.js';
+import { asOutage } from '../db/outages.js';
+import { withLock } from '../db/transactions.js';
 import { testInstallation } from '../testing/installation.js';
+import { cableTo } from './testing/cable.js';
 import { killRepeatedly } from './testing/killRounds.js';
 import { approvalOf, bodyOf, steadyHarbour, steadyReadings } from './testing/steadyHarbour.js';
 
 test('SIGKILL during ingest, Approve, Publish and Send loses nothing', async (t) => {
-  const { outcomes, bills } = await killRepeatedly(await testInstallation(t), {
+  const { outcomes, bills, mailed } = await killRepeatedly(await testInstallation(t), {
     kills: 4,
     tenants: 30,
   });
@@ -17,7 +19,7 @@ test('SIGKILL during ingest, Approve, Publish and Send loses nothing', async (t)
     outcomes.map(({ step }) => step),
     ['ingest', 'approve', 'publish', 'send'],
   );
-  assert.equal(bills, 30);
+  assert.deepEqual([bills, mailed], [30, 30]);
 });
 
 /** Checks that writes are refused with `code` during an outage, and that the same ones work after. */
@@ -57,37 +59,38 @@ test('a full disk refuses writes, still reads, and recovers', { skip: noPrlimit 
   assert.match(server.log(), /disk is full/);
 });
 
-/** A way to the test database that can be cut and mended. */
-async function cableTo(t, databaseUrl) {
-  const url = new URL(databaseUrl);
-  const target = { host: url.hostname, port: Number(url.port || 5432) };
-  const sockets = new Set();
-  const relay = net.createServer((socket) => {
-    sockets.add(socket);
-    pipeline(socket, net.connect(target), socket, () => sockets.delete(socket));
-  });
-  const listen = (port) => once(relay.listen(port, '127.0.0.1'), 'listening');
-  function cut() {
-    relay.close();
-    for (const socket of sockets) socket.destroy();
-  }
-  await listen(0);
-  t.after(cut);
-  url.host = `127.0.0.1:${relay.address().port}`;
-  return { url: url.href, cut, mend: () => listen(Number(url.port)) };
-}
-
 const noPostgres = !process.env.TEST_DATABASE_URL && 'TEST_DATABASE_URL is not set';
 
-test('a database that goes away is a 503 until it is back', { skip: noPostgres }, async (t) => {
-  const installation = await testInstallation(t);
-  const cable = await cableTo(t, installation.env.DATABASE_URL);
-  const server = await installation.serve({ env: { DATABASE_URL: cable.url } });
-  await survives(installation, server, {
-    code: 'database_unavailable',
-    begin: cable.cut,
-    // Not 401, which would sign a phone out.
-    during: async (read) => assert.equal((await read('/dashboard')).status, 503),
-    end: cable.mend,
+for (const [fault, begin, end] of [
+  ['goes away', 'cut', 'mend'],
+  ['hangs', 'stall', 'resume'],
+]) {
+  test(`a database that ${fault} is a 503 until it is back`, { skip: noPostgres }, async (t) => {
+    const installation = await testInstallation(t);
+    const cable = await cableTo(t, installation.env.DATABASE_URL);
+    const server = await installation.serve({ env: { DATABASE_URL: cable.url } });
+    await survives(installation, server, {
+      code: 'database_unavailable',
+      begin: cable[begin],
+      // Not 401, which would sign a phone out.
+      during: async (read) => assert.equal((await read('/dashboard')).status, 503),
+      end: cable[end],
+    });
   });
-});
+}
+
+test(
+  'a transaction that times out is undone, and takes no later write with it',
+  { skip: noPostgres },
+  async (t) => {
+    const { env, platform } = await testInstallation(t);
+    const db = await openDatabase({ databaseUrl: env.DATABASE_URL, queryTimeoutMs: 1000 });
+    const slow = withLock(db, 'undone', (trx) => sql`select pg_sleep(2.5)`.execute(trx));
+    await assert.rejects(slow, (error) => asOutage(error).code === 'database_unavailable');
+    await db.insertInto('locks').values({ name: 'kept' }).execute();
+    await db.destroy();
+    assert.deepEqual(await platform.db.selectFrom('locks').select('name').execute(), [
+      { name: 'kept' },
+    ]);
+  },
+);

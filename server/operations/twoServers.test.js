@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { toIso } from '../support/calendar.js';
 import { chunksOf } from '../support/collections.js';
+import { eventually } from '../testing/eventually.js';
 import { testInstallation } from '../testing/installation.js';
 import { startMailServer } from '../testing/mailServer.js';
-import { eventually } from '../testing/eventually.js';
 import {
   approvalOf,
   bodyOf,

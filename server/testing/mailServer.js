@@ -1,7 +1,7 @@
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-/** A real SMTP server on loopback, closed with the test. What it accepts is parsed into `mails`. */
+/** A real SMTP server on loopback, closed with test `t`. What it accepts is parsed into `mails`. */
 export async function startMailServer(t) {
   const mails = [];
   const refusals = new Map();
@@ -33,7 +33,7 @@ export async function startMailServer(t) {
   const stop = () => new Promise((closed) => server.close(closed));
 
   await start();
-  t.after(stop);
+  t?.after(stop);
   return {
     url: `smtp://127.0.0.1:${port}`,
     mails,

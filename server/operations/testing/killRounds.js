@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { shiftPeriod } from '../../support/calendar.js';
 import { chunksOf } from '../../support/collections.js';
+import { startMailServer } from '../../testing/mailServer.js';
+import { checkMailedBills } from './checkMailedBills.js';
 import {
   approvalOf,
   bodyOf,
@@ -23,16 +25,15 @@ const METERS_A_BATCH = 10;
 /**
  * Bills month after month, killing the server once in each of ingest, Approve, Publish and Send. A
  * kill that came too early makes the next one for that step later, and the reverse, so that on any
- * machine they gather around the moment of the commit.
+ * machine they gather around the moment of the commit. Each month's mail goes out under the next kills.
  */
 class KillRounds {
   waitsMs = { ingest: 100, approve: 25, publish: 25, send: 25 };
   outcomes = [];
   numbered = 0;
 
-  constructor(installation, harbour, server, { kills, report }) {
-    Object.assign(this, { installation, harbour, server, kills, report });
-    this.db = installation.platform.db;
+  constructor(db, harbour, serve, { kills, report }) {
+    Object.assign(this, { db, harbour, serve, kills, report });
   }
 
   get killsLeft() {
@@ -46,7 +47,7 @@ class KillRounds {
   async killAndRestart(step) {
     await sleep(this.waitsMs[step]);
     await this.server.stop('SIGKILL');
-    this.server = await this.installation.serve();
+    this.server = await this.serve();
   }
 
   record(step, outcome, wasEarly) {
@@ -124,6 +125,7 @@ class KillRounds {
   }
 
   async billMonth(period) {
+    this.server ??= await this.serve();
     await this.harbour.signIn();
     await this.ingest(period);
     let run = await this.call('/billing-runs', { period });
@@ -134,15 +136,19 @@ class KillRounds {
   }
 }
 
-/** Throws at the first thing lost or half done. Gives `{outcomes, bills}`. */
-export async function killRepeatedly(installation, { kills, tenants, report }) {
-  const harbour = await steadyHarbour(installation.platform, tenants);
-  const rounds = new KillRounds(installation, harbour, await installation.serve(), {
-    kills,
-    report,
-  });
-  for (let period = FIRST_PERIOD; rounds.killsLeft > 0; period = shiftPeriod(period, 1)) {
-    await rounds.billMonth(period);
+/** Throws at the first thing lost or half done. Gives `{outcomes, bills, mailed, repeats}`. */
+export async function killRepeatedly({ platform, serve }, { kills, tenants, report }) {
+  const harbour = await steadyHarbour(platform, tenants);
+  const smtp = await startMailServer();
+  try {
+    const serveWithMail = () => serve({ env: { SMTP_URL: smtp.url } });
+    const rounds = new KillRounds(platform.db, harbour, serveWithMail, { kills, report });
+    for (let period = FIRST_PERIOD; rounds.killsLeft > 0; period = shiftPeriod(period, 1)) {
+      await rounds.billMonth(period);
+    }
+    const mail = await checkMailedBills(platform.db, smtp.mails);
+    return { outcomes: rounds.outcomes, bills: rounds.numbered, ...mail };
+  } finally {
+    await smtp.stop();
   }
-  return { outcomes: rounds.outcomes, bills: rounds.numbered };
 }
