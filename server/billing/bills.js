@@ -1,9 +1,10 @@
-import { pageNewestFirst, pageOfArray } from '../http/paging.js';
+import { sql } from 'kysely';
+import { pageNewestFirst, pageOfQuery } from '../http/paging.js';
 import { indexBy } from '../support/collections.js';
 import { notFound } from '../support/errors.js';
+import { unpackDocument } from './billDocument.js';
 import { sumOfLines } from './pricing/lines.js';
 import { findRun } from './runs.js';
-import { billNumber } from './wording.js';
 
 /** Bills joined to their documents and runs, as `describeBill` takes them. */
 export const wholeBills = (db) =>
@@ -16,10 +17,10 @@ export const wholeBills = (db) =>
         .onRef('documents.position', '=', 'bills.position'),
     )
     .selectAll('bills')
-    .select(['status', 'currency', 'issuer', 'issuedOn', 'dueOn', 'numberPrefix', 'document']);
+    .select(['status', 'currency', 'issuer', 'issuedOn', 'dueOn', 'document']);
 
 function describeBill(row) {
-  const document = JSON.parse(row.document);
+  const document = unpackDocument(row.document);
   const held = row.held === 1;
   return {
     id: row.id,
@@ -29,7 +30,7 @@ function describeBill(row) {
     period: row.period,
     status: held ? 'held' : row.status,
     held,
-    number: billNumber(row.numberPrefix, row.sequence),
+    number: row.number,
     issuedOn: held ? null : row.issuedOn,
     dueOn: held ? null : row.dueOn,
     currency: row.currency,
@@ -48,7 +49,7 @@ function describeBill(row) {
 export const loadUnheldBills = (db, runId) =>
   db
     .selectFrom('bills')
-    .select(['id', 'tenantId', 'tenantName', 'sequence', 'totalCents'])
+    .select(['id', 'tenantId', 'tenantName', 'number', 'totalCents'])
     .where('runId', '=', runId)
     .where('held', '=', 0)
     .orderBy('position')
@@ -84,34 +85,26 @@ export async function listIssuedBills({ db }, actor, { tenantId, ...paging }) {
   if (actor.role !== 'tenant' && !tenantId) {
     return withDocuments(db, await pageNewestFirst(issued, 'sequence', paging));
   }
-  const bills = await issued
+  const bills = issued
     .where('tenantId', '=', actor.role === 'tenant' ? actor.tenantId : tenantId)
-    .orderBy('period', 'desc')
-    .execute();
-  return withDocuments(db, pageOfArray(bills, paging));
+    .orderBy('period', 'desc');
+  return withDocuments(db, await pageOfQuery(bills, paging));
 }
 
-// A first bill has nothing to differ from, and sorts last.
-const sizeOfChange = ({ totalCents, previousCents }) =>
-  previousCents === null ? -1 : Math.abs(totalCents - previousCents);
-
 export const BILL_ORDERS = {
-  name: (a, b) => a.position - b.position,
-  amount: (a, b) => b.totalCents - a.totalCents,
-  change: (a, b) => sizeOfChange(b) - sizeOfChange(a),
+  name: (bills) => bills,
+  amount: (bills) => bills.orderBy('totalCents', 'desc'),
+  // A first bill has nothing to differ from, and sorts last.
+  change: (bills) => bills.orderBy(sql`coalesce(abs("totalCents" - "previousCents"), -1)`, 'desc'),
 };
 
 export async function listRunBills({ db }, { orgId }, runId, { search = '', sort, ...paging }) {
-  const run = await findRun(db, orgId, runId);
-  const bills = await db
+  await findRun(db, orgId, runId);
+  const sought = search.trim().toLowerCase().replace(/[!%_]/g, '!$&');
+  const bills = db
     .selectFrom('bills')
-    .select(['id', 'position', 'sequence', 'totalCents', 'previousCents', 'searchText'])
+    .select('id')
     .where('runId', '=', runId)
-    .orderBy('position')
-    .execute();
-  const sought = search.trim().toLowerCase();
-  const matches = ({ searchText, sequence }) =>
-    searchText.includes(sought) ||
-    billNumber(run.numberPrefix, sequence)?.toLowerCase().includes(sought);
-  return withDocuments(db, pageOfArray(bills.filter(matches).sort(BILL_ORDERS[sort]), paging));
+    .where(sql`"searchText" like ${`%${sought}%`} escape '!'`);
+  return withDocuments(db, await pageOfQuery(BILL_ORDERS[sort](bills).orderBy('position'), paging));
 }

@@ -1,14 +1,9 @@
 import { digest } from './digest.js';
 import { sumOfLines, toCents, withTax } from './pricing/lines.js';
+import { rememberFor } from './remember.js';
 import { figure, lengthIn, measure } from './wording.js';
 
-const priceDigests = new WeakMap();
-
-function pricesOf(version) {
-  if (!version) return '';
-  if (!priceDigests.has(version)) priceDigests.set(version, digest(version.charges));
-  return priceDigests.get(version);
-}
+const digestOfPrices = rememberFor((version) => digest(version.charges));
 
 /** Adds a priced stay to `meters`: by meter id, the figures that explain a change. Money is in cents. */
 export function addMakeUp(meters, { meter, spans }) {
@@ -29,7 +24,8 @@ export function addMakeUp(meters, { meter, spans }) {
     makeUp.days += dayCount;
     makeUp.share += share;
     makeUp.used += used;
-    if (!makeUp.prices.includes(pricesOf(version))) makeUp.prices += pricesOf(version);
+    const prices = version ? digestOfPrices(version) : '';
+    if (!makeUp.prices.includes(prices)) makeUp.prices += prices;
     for (const line of lines)
       makeUp[line.kind === 'fixed' ? line.unit : 'use'] += toCents(line.amount);
   }
@@ -38,11 +34,12 @@ export function addMakeUp(meters, { meter, spans }) {
 const centsOf = (makeUp) => (makeUp ? makeUp.day + makeUp.month + makeUp.use : 0);
 const ratio = (now, before) => (before === 0 ? 1 : now / before);
 
+// A cause is `[kind, cents, words]`; few need their words, so those are a function.
 // Days first, at last time's use and prices; then use, at last time's prices; the rest is price.
 function causesOnMeter(now, before) {
   const change = centsOf(now) - centsOf(before);
-  if (!now) return [['meters', change, `${before.name} is no longer on the bill.`]];
-  if (!before) return [['meters', change, `${now.name} was not on the last bill.`]];
+  if (!now) return [['meters', change, () => `${before.name} is no longer on the bill.`]];
+  if (!before) return [['meters', change, () => `${now.name} was not on the last bill.`]];
 
   const length = ratio(now.share, before.share);
   const days = Math.round(
@@ -54,41 +51,41 @@ function causesOnMeter(now, before) {
       : before.use * (now.used / before.used - length);
   const use = now.prices === before.prices ? change - days : Math.round(useAtOldPrices);
 
-  const against = `${measure(now.used, now.unit)}, against ${figure(before.used)}`;
-  const lengths = `${lengthIn(now.days, 'day')}, against ${figure(before.days)}`;
+  const lengths = () => `${lengthIn(now.days, 'day')}, against ${figure(before.days)}`;
   const isJustRounding = now.prices === before.prices && days !== 0 && Math.abs(use) <= 1;
   return [
-    ['days', isJustRounding ? change : days, `${now.name} is billed for ${lengths}.`],
-    ['use', isJustRounding ? 0 : use, `${now.name} ${howUseDiffers(now, before, against)}.`],
-    ['price', change - days - use, `The prices for ${now.name} changed.`],
+    ['days', isJustRounding ? change : days, () => `${now.name} is billed for ${lengths()}.`],
+    ['use', isJustRounding ? 0 : use, () => `${now.name} ${howUseDiffers(now, before)}.`],
+    ['price', change - days - use, () => `The prices for ${now.name} changed.`],
   ];
 }
 
-function howUseDiffers(now, before, against) {
+function howUseDiffers(now, before) {
   if (Math.abs(now.share - before.share) > 0.001 && now.days > 0 && before.days > 0) {
     const daily = measure(now.used / now.days, now.unit);
     return `measured ${daily} a day, against ${figure(before.used / before.days)}`;
   }
-  return now.used === before.used ? 'measured the same, at other times' : `measured ${against}`;
+  if (now.used === before.used) return 'measured the same, at other times';
+  return `measured ${measure(now.used, now.unit)}, against ${figure(before.used)}`;
 }
 
 function reasonsFor(now, before) {
   const meterIds = new Set([...Object.keys(now.meters), ...Object.keys(before.meters)]);
   const causes = [
     ...[...meterIds].flatMap((id) => causesOnMeter(now.meters[id], before.meters[id])),
-    ['adjustments', now.other - before.other, 'Adjustments, credits and one-off charges differ.'],
     [
-      'tax',
-      now.tax - before.tax,
-      now.tax > before.tax ? 'There is more tax.' : 'There is less tax.',
+      'adjustments',
+      now.other - before.other,
+      () => 'Adjustments, credits and one-off charges differ.',
     ],
+    ['tax', now.tax - before.tax, () => `There is ${now.tax > before.tax ? 'more' : 'less'} tax.`],
   ];
   const reasons = new Map();
-  for (const [kind, cents, message] of causes.sort((a, b) => Math.abs(b[1]) - Math.abs(a[1]))) {
+  for (const [kind, cents, words] of causes.sort((a, b) => Math.abs(b[1]) - Math.abs(a[1]))) {
     if (cents === 0) break;
     const largest = reasons.get(kind);
     if (largest) Object.assign(largest, { cents: largest.cents + cents, others: true });
-    else reasons.set(kind, { kind, cents, message });
+    else reasons.set(kind, { kind, cents, message: words() });
   }
   return [...reasons.values()]
     .filter(({ cents }) => cents !== 0)

@@ -7,7 +7,6 @@ import { groupBy, indexBy } from '../support/collections.js';
 import { notFound } from '../support/errors.js';
 import { loadUnheldBills } from './bills.js';
 import { changeRun, findRun, requireStatus } from './runs.js';
-import { billNumber } from './wording.js';
 
 const WORST_FIRST = ['unreached', 'sending', 'unopened', 'reached'];
 
@@ -22,7 +21,7 @@ export async function countDeliveries(db, run) {
 }
 
 export async function listDeliveries({ db }, { orgId }, runId, { outcome, ...paging }) {
-  const run = await findRun(db, orgId, runId);
+  await findRun(db, orgId, runId);
   const report = indexBy(await deliveryReport(db, orgId, runId), (entry) => entry.tenantId);
   const rank = (bill) => WORST_FIRST.indexOf(report.get(bill.tenantId).outcome);
   const bills = (await loadUnheldBills(db, runId))
@@ -30,11 +29,11 @@ export async function listDeliveries({ db }, { orgId }, runId, { outcome, ...pag
     .filter((bill) => !outcome || report.get(bill.tenantId).outcome === outcome)
     .sort((a, b) => rank(a) - rank(b));
   const { items, next } = pageOfArray(bills, paging);
-  const describe = ({ id, tenantId, tenantName, sequence }) => ({
+  const describe = ({ id, tenantId, tenantName, number }) => ({
     ...report.get(tenantId),
     billId: id,
     tenantName,
-    number: billNumber(run.numberPrefix, sequence),
+    number,
     deliveries: report.get(tenantId).deliveries.map((each) => ({ ...each, at: toIso(each.at) })),
   });
   return { items: items.map(describe), next };

@@ -3,9 +3,10 @@ import { billEntrySchema } from '#rules/billEntry';
 import { formatMoney } from '#rules/formatNumbers';
 import { conflict, invalid, notFound } from '../support/errors.js';
 import { newId } from '../support/ids.js';
+import { packDocument, unpackDocument } from './billDocument.js';
 import { wholeBills } from './bills.js';
 import { totalAndCompare } from './comparison.js';
-import { claimOfEntry, lineOfEntry } from './drafting/claims.js';
+import { claimOfEntry, draftClaimRow, lineOfEntry } from './drafting/claims.js';
 import { PREVIOUS_BILL } from './drafting/lookBack.js';
 import { toCents } from './pricing/lines.js';
 import { changeRun, refreshTotals, requireStatus, updateRun } from './runs.js';
@@ -41,7 +42,7 @@ export const setHeld = (platform, actor, ids, held) =>
 
 // Only this bill's tax and total are worked out again: no new readings come in unseen.
 async function replaceLines(trx, bill, edit) {
-  const document = JSON.parse(bill.document);
+  const document = unpackDocument(bill.document);
   const previous =
     document.comparison &&
     (await trx
@@ -58,7 +59,7 @@ async function replaceLines(trx, bill, edit) {
   await updateBill(trx, bill, { totalCents, makeUp });
   await trx
     .updateTable('billDocuments')
-    .set({ document: JSON.stringify({ ...document, lines, comparison }) })
+    .set({ document: packDocument({ ...document, lines, comparison }) })
     .where('runId', '=', bill.runId)
     .where('position', '=', bill.position)
     .execute();
@@ -106,7 +107,7 @@ export async function addEntry(platform, actor, ids, { key = null, ...given }) {
     await trx.insertInto('billEntries').values(entry).execute();
     await trx
       .insertInto('claims')
-      .values({ ...claimOfEntry(entry, period), orgId, runId, state: 'draft' })
+      .values(draftClaimRow(claimOfEntry(entry, period), bill))
       .execute();
     await replaceLines(trx, bill, (lines) => [...lines, lineOfEntry(entry)]);
     return ['entry_added', `Added ${describeEntry(entry, bill)}`];

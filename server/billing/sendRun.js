@@ -3,12 +3,13 @@ import { formatPeriod } from '#rules/formatDates';
 import { enqueueNotices } from '../notices/outbox.js';
 import { loadUnheldBills } from './bills.js';
 import { takeStep } from './runs.js';
-import { billNumber, describeRunTotal } from './wording.js';
+import { describeRunTotal } from './wording.js';
 
 function noticeOf(run, issuer, bill) {
   const month = formatPeriod(run.period);
-  const number = billNumber(run.numberPrefix, bill.sequence);
-  const owed = paymentSentence({ ...run, issuer, number, total: bill.totalCents / 100 });
+  const { number } = bill;
+  const { currency, dueOn } = run;
+  const owed = paymentSentence({ currency, dueOn, issuer, number, total: bill.totalCents / 100 });
   const paragraphs = [
     `Dear ${bill.tenantName},`,
     `Your bill ${number} for ${month} is attached. ${owed}`,

@@ -26,6 +26,3 @@ export const duration = (hours) =>
 
 export const describeRunTotal = ({ billCount, totalCents, currency }) =>
   `${countOf(billCount, 'bill')}, ${formatMoney(totalCents / 100, currency)}`;
-
-export const billNumber = (prefix, sequence) =>
-  sequence == null ? null : `${prefix}${String(sequence).padStart(4, '0')}`;

@@ -11,11 +11,25 @@ export const pageOf = (item, extra) =>
 
 const badCursor = () => invalid('That cursor did not come from this list.', 'bad_cursor');
 
-/** A page of a list that is already in memory. */
-export function pageOfArray(items, { cursor = '0', limit }) {
+function offsetOf(cursor = '0') {
   if (!/^\d{1,9}$/.test(cursor)) throw badCursor();
-  const end = Number(cursor) + limit;
-  return { items: items.slice(Number(cursor), end), next: end < items.length ? `${end}` : null };
+  return Number(cursor);
+}
+
+/** A page of a list that is already in memory. */
+export function pageOfArray(items, { cursor, limit }) {
+  const end = offsetOf(cursor) + limit;
+  return { items: items.slice(end - limit, end), next: end < items.length ? `${end}` : null };
+}
+
+/** A page of a query that has an order. */
+export async function pageOfQuery(query, { cursor, limit }) {
+  const offset = offsetOf(cursor);
+  const rows = await query
+    .limit(limit + 1)
+    .offset(offset)
+    .execute();
+  return { items: rows.slice(0, limit), next: rows.length > limit ? `${offset + limit}` : null };
 }
 
 /** A page of a query, by an integer `column` falling and then `id`, steady while rows are added. */

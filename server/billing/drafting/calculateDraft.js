@@ -1,35 +1,41 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { CHECK_KINDS } from '#rules/checkKinds';
-import { chunksOf, groupBy, indexBy } from '../../support/collections.js';
-import { newId } from '../../support/ids.js';
-import { billChecks, monthOpenCheck } from '../checks/billChecks.js';
+import { groupBy, indexBy } from '../../support/collections.js';
+import { monthOpenCheck } from '../checks/billChecks.js';
 import { subMeterChecks, vacantUseChecks } from '../checks/meterChecks.js';
 import { stayChecks } from '../checks/stayChecks.js';
-import { totalAndCompare } from '../comparison.js';
 import { digest } from '../digest.js';
 import { totalOfDays } from '../pricing/spans.js';
 import { addAdjustments } from './adjustments.js';
+import { composeBills } from './composeBills.js';
 import { coverageOf, describeStay } from './describeStay.js';
 import { hasEnded, lastIssuedOf, loadApprovedBefore, loadReadingsRevisions } from './inputs.js';
-import { loadFalls, loadLastMonth, loadPreviousBills } from './lookBack.js';
+import { loadFalls, loadLastMonth } from './lookBack.js';
 import { measureMonth } from './measureMonth.js';
 import { Sheets } from './sheets.js';
 import { termsThrough } from './terms.js';
 
-const BILLS_AT_ONCE = 200;
-
-/** Adds the month's own stays to the sheets, and gives the checks that belong to no bill. */
-async function addStays({ db, estate, period, now }, sheets) {
+/**
+ * Adds the month's own stays to the sheets. Each becomes a bill as soon as it has all its stays,
+ * so that little more than the text to be stored outlives a batch of meters.
+ */
+async function billMonth(job, sheets) {
+  const { db, estate, period, now } = job;
   const falls = await loadFalls(db, estate.organisation.id);
   const totals = new Map();
-  const checks = [];
+  const meterChecks = [];
+  const bills = new Map();
   for await (const batch of measureMonth(db, [...estate.meters.values()], period)) {
     const ids = batch.map(({ meter }) => meter.id);
     const lastMonths = await loadLastMonth(db, estate, ids, period);
+    const tenantIds = [];
     for (const { meter, spans, stays } of batch) {
-      const days = spans.flatMap((span) => span.days);
-      if (days.length > 0) totals.set(meter, totalOfDays(days));
-      checks.push(...vacantUseChecks(meter, spans));
+      if (spans.some((span) => span.days.length > 0)) {
+        totals.set(
+          meter,
+          spans.reduce((sum, span) => sum + totalOfDays(span.days), 0),
+        );
+      }
+      meterChecks.push(...vacantUseChecks(meter, spans));
       for (const stay of stays) {
         const sheet = sheets.of(stay.tenant.id);
         const coverage = coverageOf(stay, now);
@@ -40,10 +46,17 @@ async function addStays({ db, estate, period, now }, sheets) {
         };
         sheet.addStay(stay, describeStay(stay, coverage), period);
         sheet.checks.push(...stayChecks(stay, facts));
+        tenantIds.push(stay.tenant.id);
       }
     }
+    await composeBills(job, sheets.takeComplete(tenantIds), bills);
   }
-  return checks.concat(subMeterChecks(totals));
+  // What is left has no stay in the month: only adjustments, credits or charges.
+  await composeBills(job, sheets.takeComplete(), bills);
+  return {
+    bills: [...estate.tenants.keys()].flatMap((id) => bills.get(id) ?? []),
+    meterChecks: meterChecks.concat(subMeterChecks(totals)),
+  };
 }
 
 /** What the operator has done to the draft so far, which a recalculation keeps. */
@@ -59,56 +72,7 @@ async function loadDecisions(db, runId) {
     .where('runId', '=', runId)
     .orderBy('position')
     .execute();
-  return { billsByTenant: indexBy(bills, (bill) => bill.tenantId), entries };
-}
-
-function composeBill({ tenant, sheet, currency, previous, existing }) {
-  const { lines, totalCents, makeUp, comparison } = totalAndCompare({
-    lines: sheet.lines,
-    meters: sheet.meters,
-    currency,
-    previous,
-  });
-  const { name, ref, address, taxId, email } = tenant;
-  const recipient = { name, ref, address, taxId, email };
-  const names = sheet.stays.flatMap((stay) => [stay.serial, stay.name]);
-  const id = existing?.id ?? newId();
-  const checks = [...sheet.checks, ...billChecks({ lines, comparison }, currency)];
-  return {
-    row: {
-      id,
-      tenantId: tenant.id,
-      tenantName: name,
-      searchText: [...new Set([name, ref, ...names])].join('\n').toLowerCase(),
-      held: existing?.held ?? 0,
-      totalCents,
-      previousCents: previous?.totalCents ?? null,
-      makeUp,
-    },
-    document: JSON.stringify({ recipient, lines, stays: sheet.stays, comparison }),
-    claims: sheet.claims,
-    checks: checks.map((check) => ({ ...check, billId: id })),
-  };
-}
-
-async function composeBills({ db, estate, lastIssued }, sheets, billsByTenant) {
-  const { currency } = estate.organisation;
-  const tenants = [...estate.tenants.values()].filter((tenant) => sheets.has(tenant.id));
-  const bills = [];
-  for (const batch of chunksOf(tenants, BILLS_AT_ONCE)) {
-    const ids = batch.map((tenant) => tenant.id);
-    const previousBills = await loadPreviousBills(db, ids, lastIssued);
-    for (const tenant of batch) {
-      const previous = previousBills.get(tenant.id);
-      const existing = billsByTenant.get(tenant.id);
-      bills.push(
-        composeBill({ tenant, sheet: sheets.get(tenant.id), currency, previous, existing }),
-      );
-      sheets.delete(tenant.id);
-    }
-    await letOthersRun();
-  }
-  return bills;
+  return { existingBills: indexBy(bills, (bill) => bill.tenantId), entries };
 }
 
 // The words hold the figures, so a check keeps its id exactly while the finding is unchanged.
@@ -128,16 +92,17 @@ export async function calculateDraft(platform, { id: runId, orgId, period }) {
   const now = platform.now();
   const approved = await loadApprovedBefore(db, orgId, period);
   const readings = await loadReadingsRevisions(db, orgId);
+  const { existingBills, entries } = await loadDecisions(db, runId);
+  // Read last, so that it has every tenant that the rows above name.
   const estate = await platform.estates.get(orgId);
-  const { billsByTenant, entries } = await loadDecisions(db, runId);
   const lastIssued = lastIssuedOf(approved);
   const monthEnded = hasEnded(estate, period, now);
 
-  const sheets = new Sheets();
-  const meterChecks = await addStays({ db, estate, period, now }, sheets);
+  const sheets = new Sheets(estate, period);
   await addAdjustments(db, estate, approved, sheets);
   for (const entry of entries) sheets.of(entry.tenantId).addEntry(entry, period);
-  const bills = await composeBills({ db, estate, lastIssued }, sheets, billsByTenant);
+  const job = { db, estate, period, now, lastIssued, existingBills };
+  const { bills, meterChecks } = await billMonth(job, sheets);
 
   const claims = bills.flatMap((bill) => bill.claims);
   const { currency, name, address, taxId, contact, howToPay, paymentDays } = estate.organisation;

@@ -37,6 +37,19 @@ export const claimOfEntry = ({ id, tenantId, taxRate, cents }, period) => ({
   thousandthsUsed: 0,
 });
 
+export const draftClaimRow = (claim, { orgId, runId }) => ({
+  orgId,
+  runId,
+  tenantId: claim.tenantId,
+  period: claim.period,
+  meterId: claim.meterId,
+  entryId: claim.entryId,
+  taxRate: claim.taxRate,
+  cents: claim.cents,
+  thousandthsUsed: claim.thousandthsUsed,
+  state: 'draft',
+});
+
 export const lineOfEntry = ({ id, reason, cents, taxRate }) =>
   lumpSumLine({
     kind: cents < 0 ? 'credit' : 'charge',

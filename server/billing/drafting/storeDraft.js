@@ -2,6 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { insertRows } from '../../db/bulk.js';
 import { chunksOf, indexBy } from '../../support/collections.js';
 import { refreshTotals } from '../runs.js';
+import { draftClaimRow } from './claims.js';
 
 const REPLACED = ['runChecks', 'claims', 'billDocuments', 'bills', 'runTerms'];
 const ROWS_AT_ONCE = 512;
@@ -46,18 +47,24 @@ export async function storeDraft(trx, { id: runId, orgId, period, version }, dra
     await letOthersRun();
   }
   await insertRows(trx, 'runTerms', [{ runId, terms }]);
-  await insertInTurns(trx, 'bills', bills, ({ row }, position) => {
-    return { ...row, orgId, runId, period, position };
-  });
+  await insertInTurns(trx, 'bills', bills, (bill, position) => ({
+    id: bill.id,
+    orgId,
+    runId,
+    tenantId: bill.tenantId,
+    period,
+    position,
+    tenantName: bill.tenantName,
+    searchText: bill.searchText,
+    held: bill.held,
+    totalCents: bill.totalCents,
+    previousCents: bill.previousCents,
+    makeUp: bill.makeUp,
+  }));
   await insertInTurns(trx, 'billDocuments', bills, ({ document }, position) => {
     return { runId, position, document };
   });
-  await insertInTurns(trx, 'claims', claims, (claim) => ({
-    ...claim,
-    orgId,
-    runId,
-    state: 'draft',
-  }));
+  await insertInTurns(trx, 'claims', claims, (claim) => draftClaimRow(claim, { orgId, runId }));
   await insertInTurns(trx, 'runChecks', checks, (check, position) => {
     return { ...check, runId, position, ...UNACKNOWLEDGED, ...acknowledged.get(check.id) };
   });

@@ -1,5 +1,5 @@
-import { LRUCache } from 'lru-cache';
 import { DAY, dateOfDay, MINUTE, SLOT, weekdayOfDay } from '../../support/calendar.js';
+import { rememberFor } from '../remember.js';
 
 const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 
@@ -34,17 +34,12 @@ function stretchesOfDay(whens, calendar, day) {
   return stretches.filter(({ band }) => band >= 0);
 }
 
-// Thousands of meters share a few tariffs and zones, so each day is worked out once.
-const timetables = new LRUCache({ max: 200, memoMethod: () => new Map() });
-
 /**
- * For bands given by their `when` lists (none: always), a function from a day to its stretches of
- * slots, `{band, start, end}`. The first band that matches wins.
+ * For bands given by their `when` lists (none: always), a function from a calendar to a function
+ * from a day to its stretches of slots, `{band, start, end}`. The first band that matches wins.
  */
-export function timetableOf(whens, calendar) {
-  const byDay = timetables.memo(calendar.timeZone + JSON.stringify(whens));
-  return (day) => {
-    if (!byDay.has(day)) byDay.set(day, stretchesOfDay(whens, calendar, day));
-    return byDay.get(day);
-  };
-}
+export const timetableOf = (whens) =>
+  rememberFor((calendar) => {
+    const byDay = new Map();
+    return (day) => byDay.get(day) ?? byDay.set(day, stretchesOfDay(whens, calendar, day)).get(day);
+  });

@@ -6,18 +6,18 @@ export const toCents = (amount) => Math.round(amount * 100);
 export const sumOfLines = (lines) => sumAmounts(lines.map((line) => line.amount));
 
 /** Every line is made here, so every amount is the printed quantity × the printed price. */
-export const makeLine = ({ kind, description, quantity, unit, unitPrice, ...rest }) => ({
-  kind,
-  description,
-  quantity,
-  unit,
-  unitPrice,
-  amount: lineAmount(quantity, unitPrice),
-  taxRate: rest.taxRate ?? 0,
-  stayIndex: rest.stayIndex ?? null,
-  meterId: rest.meterId ?? null,
-  note: rest.note ?? null,
-  entryId: rest.entryId ?? null,
+export const makeLine = (line) => ({
+  kind: line.kind,
+  description: line.description,
+  quantity: line.quantity,
+  unit: line.unit,
+  unitPrice: line.unitPrice,
+  amount: lineAmount(line.quantity, line.unitPrice),
+  taxRate: line.taxRate ?? 0,
+  stayIndex: null,
+  meterId: line.meterId ?? null,
+  note: line.note ?? null,
+  entryId: line.entryId ?? null,
 });
 
 /** A line for a sum that was not measured: an adjustment, a credit or a charge. */

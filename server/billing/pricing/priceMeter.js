@@ -16,10 +16,10 @@ const CHARGES = {
   fixed: fixedCharge,
 };
 
-function priceSpan(measuredSpan, period, isWholeStay) {
+function priceSpan(measuredSpan, month, isWholeStay) {
   const { meter, from, to, days, version } = measuredSpan;
   const used = measured(meter, totalOfDays(days));
-  const { dayCount, share } = lengthOf(measuredSpan, period);
+  const { dayCount, share } = lengthOf(measuredSpan, month);
   const span = { meter, from, to, version, used, dayCount, share, lines: [] };
   const dates = isWholeStay ? null : nameOfSpan(span);
   for (const charge of version?.charges ?? []) {
@@ -27,7 +27,7 @@ function priceSpan(measuredSpan, period, isWholeStay) {
       line.kind = charge.type;
       line.meterId = meter.id;
       line.taxRate = version.taxRate;
-      line.note = [dates, line.note].filter(Boolean).join('. ') || null;
+      line.note = dates && line.note ? `${dates}. ${line.note}` : (dates ?? line.note);
       span.lines.push(makeLine(line));
     }
   }
@@ -35,7 +35,7 @@ function priceSpan(measuredSpan, period, isWholeStay) {
 }
 
 /** One meter's measured spans as priced stays: `{tenant, meter, from, to, days, spans}`. */
-export function priceMeter(spans, period) {
+export function priceMeter(spans, month) {
   const occupied = spans.filter((span) => span.stay);
   return [...groupBy(occupied, (span) => span.stay)].map(([{ tenant, meter }, parts]) => ({
     tenant,
@@ -43,6 +43,6 @@ export function priceMeter(spans, period) {
     from: parts[0].from,
     to: parts.at(-1).to,
     days: parts.length === 1 ? parts[0].days : parts.flatMap((span) => span.days),
-    spans: parts.map((span) => priceSpan(span, period, parts.length === 1)),
+    spans: parts.map((span) => priceSpan(span, month, parts.length === 1)),
   }));
 }

@@ -1,23 +1,20 @@
 import Big from 'big.js';
-import { roundTo } from '#rules/money';
-import { quantityOf } from '../../metering/amounts.js';
+import { roundProduct, roundTo } from '#rules/money';
+import { MICRO } from '../../metering/amounts.js';
 import { dayOfDate, daysOfPeriod } from '../../support/calendar.js';
+import { rememberFor } from '../remember.js';
 
 // A span is a stretch of one meter's month under the same terms: `{meter, from, to, stay, version}`.
 // `stay` is null while the meter is vacant, and `version` where no tariff version holds.
 // Once measured it also has `days`, metering's day rows clipped to it.
 
-/** A tariff's versions in date order, each with the instant from which it holds. */
-const datedVersions = (tariff, calendar) =>
-  (tariff?.versions ?? []).map((version) => ({
-    version,
-    startsAt: calendar.startOfDay(dayOfDate(version.from)),
-  }));
+const firstDayOf = rememberFor((version) => dayOfDate(version.from));
 
 function spansOfStay(stay, from, to) {
   const { meter } = stay;
   const spans = [{ meter, from, to, stay, version: null }];
-  for (const { version, startsAt } of datedVersions(stay.tariff, meter.site.calendar)) {
+  for (const version of stay.tariff?.versions ?? []) {
+    const startsAt = meter.site.calendar.startOfDay(firstDayOf(version));
     if (startsAt <= from) {
       spans[0].version = version;
     } else if (startsAt < to) {
@@ -26,6 +23,15 @@ function spansOfStay(stay, from, to) {
     }
   }
   return spans;
+}
+
+/** A function from a site to `period` on its clocks: `{from, to, dayCount}`. */
+export function monthsOf(period) {
+  const { firstDay, endDay } = daysOfPeriod(period);
+  return rememberFor((site) => ({
+    ...site.calendar.spanOfPeriod(period),
+    dayCount: endDay - firstDay,
+  }));
 }
 
 /** Cuts a meter's month at every move and new tariff version. The spans cover it exactly. */
@@ -47,8 +53,10 @@ export function spansOfMonth(meter, month) {
   return spans;
 }
 
-export const isLetWithin = (meter, { from, to }) =>
-  meter.stays.some((stay) => stay.startsAt < to && from < (stay.endsAt ?? Infinity));
+export const overlaps = (stay, { from, to }) =>
+  stay.startsAt < to && from < (stay.endsAt ?? Infinity);
+
+export const isLetWithin = (meter, span) => meter.stays.some((stay) => overlaps(stay, span));
 
 /** The days that a span lasts. Part of a day counts as its fraction of that local day. */
 function daysIn({ meter, from, to }) {
@@ -63,14 +71,14 @@ function daysIn({ meter, from, to }) {
 }
 
 /** A span's `dayCount`, and its `share` of the month, both to 4 decimals. */
-export function lengthOf(span, period) {
-  const { firstDay, endDay } = daysOfPeriod(period);
+export function lengthOf(span, month) {
+  if (span.from === month.from && span.to === month.to)
+    return { dayCount: month.dayCount, share: 1 };
   const days = daysIn(span);
-  const share = days.eq(endDay - firstDay) ? 1 : roundTo(days.div(endDay - firstDay), 4);
-  return { dayCount: roundTo(days, 4), share };
+  return { dayCount: roundTo(days, 4), share: roundTo(days.div(month.dayCount), 4) };
 }
 
 export const totalOfDays = (days) => days.reduce((sum, day) => sum + day.total, 0);
 
 /** Millionths before the multiplier, as the quantity that a bill prints. */
-export const measured = (meter, micro) => roundTo(quantityOf(meter, micro), 3);
+export const measured = (meter, micro) => roundProduct([micro, meter.multiplier, 1 / MICRO], 3);

@@ -1,5 +1,4 @@
-import Big from 'big.js';
-import { roundTo } from '#rules/money';
+import { roundProduct } from '#rules/money';
 import { figure, measure } from '../wording.js';
 
 function nameOfTier(floor, ceiling, unit) {
@@ -12,10 +11,11 @@ export function tieredCharge({ name, tiers }, { meter, used, share }) {
   const lines = [];
   let floor = 0;
   for (const { name: tierName, upTo, price } of tiers) {
-    const ceiling = upTo == null ? Infinity : roundTo(new Big(upTo).times(share), 3);
+    const ceiling = upTo == null ? Infinity : roundProduct([upTo, share], 3);
     lines.push({
       description: `${name}: ${tierName ?? nameOfTier(floor, ceiling, meter.unit)}`,
-      quantity: new Big(Math.min(used, ceiling)).minus(floor).toNumber(),
+      // Both are whole thousandths, so rounding removes only binary noise.
+      quantity: roundProduct([Math.min(used, ceiling) - floor], 3),
       unit: meter.unit,
       unitPrice: price,
     });

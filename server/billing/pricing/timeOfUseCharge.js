@@ -1,13 +1,12 @@
+import { rememberFor } from '../remember.js';
 import { timetableOf } from './clockBands.js';
 import { measured } from './spans.js';
 
-/** A line for each band in which something was used, or the last band's alone if nothing was. */
-export function timeOfUseCharge({ name, bands }, { meter, days }) {
-  const stretchesOf = timetableOf(
-    bands.map((band) => band.when),
-    meter.site.calendar,
-  );
-  const totals = new Float64Array(bands.length);
+const timetables = rememberFor((bands) => timetableOf(bands.map((band) => band.when)));
+
+function totalsByBand(bands, { meter, days }) {
+  const stretchesOf = timetables(bands)(meter.site.calendar);
+  const totals = bands.map(() => 0);
   for (const { day, values } of days) {
     for (const { band, start, end } of stretchesOf(day)) {
       let sum = 0;
@@ -15,6 +14,13 @@ export function timeOfUseCharge({ name, bands }, { meter, days }) {
       totals[band] += sum;
     }
   }
+  return totals;
+}
+
+/** A line for each band in which something was used, or the last band's alone if nothing was. */
+export function timeOfUseCharge({ name, bands }, span) {
+  const { meter } = span;
+  const totals = totalsByBand(bands, span);
   const lines = bands.map((band, index) => ({
     description: `${name}: ${band.name}`,
     quantity: measured(meter, totals[index]),

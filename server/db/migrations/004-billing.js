@@ -26,7 +26,6 @@ export async function up(db, types) {
     .addColumn('claimsRevision', 'integer', startsAtZero)
     .addColumn('issuedOn', 'text')
     .addColumn('dueOn', 'text')
-    .addColumn('numberPrefix', 'text')
     .addUniqueConstraint('billingRuns_period', ['orgId', 'period'])
     .execute();
 
@@ -45,6 +44,7 @@ export async function up(db, types) {
     .addColumn('searchText', 'text', required)
     .addColumn('held', 'integer', startsAtZero)
     .addColumn('sequence', 'bigint')
+    .addColumn('number', 'text')
     .addColumn('totalCents', 'bigint', required)
     .addColumn('previousCents', 'bigint')
     // What the total is made of, for the next bill to compare itself with.
