@@ -15,13 +15,19 @@ async function fetched(url, options) {
   return response;
 }
 
+const WEB_FILE = /\/(?:_expo|assets)\/[^"'\s]+\.(?:m?js|css|ttf|woff2|png)/g;
+
+/** Fetches the page and every file that it leads to. A Set's loop also visits what is added in it. */
 async function checkWebApp({ address }) {
-  const page = await (await fetched(address)).text();
-  const [, script] = /<script src="([^"]+)"/.exec(page);
-  const bundle = await (await fetched(address + script)).text();
-  const assets = new Set(bundle.match(/\/assets\/[^"']+\.(?:ttf|woff2|png|mjs)/g));
-  assert.ok(assets.size > 0);
-  for (const asset of assets) await fetched(address + asset, { method: 'HEAD' });
+  const files = new Set(['/']);
+  for (const file of files) {
+    const text = await (await fetched(address + file)).text();
+    if (!file.startsWith('/assets/')) text.match(WEB_FILE)?.forEach((found) => files.add(found));
+  }
+  assert.ok(
+    [...files].some((file) => file.startsWith('/assets/')),
+    'The page leads to no assets',
+  );
 }
 
 async function checkDemo(started) {
@@ -42,11 +48,14 @@ async function whileRunning(cwd, command, check) {
   const emc = path.join(cwd, 'node_modules', '.bin', 'emc');
   const stdio = ['ignore', 'pipe', 'inherit'];
   const child = spawn(emc, [command, '--port', '0', '--json'], { cwd, stdio });
+  const closed = once(child, 'close');
   try {
-    await check(JSON.parse(await once(child.stdout, 'data')));
+    const [started] = await Promise.race([once(child.stdout, 'data'), closed]);
+    assert.ok(Buffer.isBuffer(started), `emc ${command} did not start`);
+    await check(JSON.parse(started));
   } finally {
     child.kill();
-    await once(child, 'close');
+    await closed;
   }
 }
 
