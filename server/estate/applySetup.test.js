@@ -155,6 +155,14 @@ test('a plain "to" is the last day occupied, and a time is that instant', async 
   );
 });
 
+test('a date may be spelled in any way that can mean only one day', async (t) => {
+  const { occupy, stays } = await harbourOn(t);
+  for (const to of ['2024/06/13', '13.06.2024', '13/06/2024', '6/13/2024', 'Thu 13 June 2024']) {
+    await occupy(chandlery({ from: '1/1/2020', to }));
+    assert.deepEqual(await stays(), [['2020-01-01', '2024-06-13']], to);
+  }
+});
+
 test('an old file never reopens a stay, whether it gave no end or a later one', async (t) => {
   const { occupy, stays } = await harbourOn(t);
   await occupy(chandlery({ to: '2024-12-31' }));
@@ -233,6 +241,9 @@ const REFUSALS = [
   ],
   [meters({ serial: 'E-1', occupancy: [chandlery({ tariff: 'gold' })] }), /no tariff "gold"/],
   [meters({ serial: 'E-1', occupancy: [chandlery({ to: '2024-02-30' })] }), /must be a date/],
+  [meters({ serial: 'E-1', occupancy: [chandlery({ to: '01/06/2024' })] }), /day first or month/],
+  [meters({ serial: 'E-1', occupancy: [chandlery({ to: 'June 2024' })] }), /must be a date/],
+  [{ organisation: { ref: 'Harbour', name: 'Twin', currency: 'GBP' } }, /differ only in case/],
   [{ sites: [{ ref: 'north', timeZone: 'London' }] }, /time zone such as/],
   [{ organisation: { ref: 'harbour', currency: '£' } }, /currency code/],
   [charge({ type: 'flat', price: 1 }), /"type" must be one of energy/],

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import path from 'node:path';
 import { isMap, isSeq, LineCounter, parseDocument } from 'yaml';
 import { invalid } from '../support/errors.js';
@@ -31,14 +32,18 @@ function offsetOfPath(tree, keys) {
   return offset;
 }
 
-function documentIn(file, { tree, lineAt }) {
+function documentIn(file, text) {
+  const { tree, lineAt } = parseYaml(text);
   const [error] = tree.errors;
   if (error?.code === 'MULTIPLE_DOCS') {
     throw invalid(`${file}, line ${lineAt(error.pos[0])}: give each organisation its own file.`);
   }
   if (error) {
     const line = lineAt(error.pos[0]);
-    throw invalid(`${file}, line ${line}: this is not valid YAML or JSON. ${error.message}.`);
+    const cause = text.split('\n')[line - 1]?.includes('\u00a0')
+      ? 'It has a no-break space, as text copied from a web page does. Type its spaces again'
+      : error.message;
+    throw invalid(`${file}, line ${line}: this is not valid YAML or JSON. ${cause}.`);
   }
   try {
     return tree.toJS({ maxAliasCount: MOST_METERS });
@@ -47,12 +52,19 @@ function documentIn(file, { tree, lineAt }) {
   }
 }
 
+async function textOf(file) {
+  const bytes = await readInputFile(file, LARGEST_MB);
+  if (!isUtf8(bytes)) throw invalid(`${file}: it is not UTF-8 text. Save it as UTF-8.`);
+  // The parser takes a lone carriage return for part of the line.
+  return new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+}
+
 /** Applies a YAML or JSON setup file. A refusal names the line of each problem. */
 export async function applySetupFile(platform, file, { org, progress = () => {} } = {}) {
-  const text = new TextDecoder().decode(await readInputFile(file, LARGEST_MB));
+  const text = await textOf(file);
   const size = text.length / BYTES_A_RECORD;
   progress(`Reading ${file}`, size);
-  const document = documentIn(file, parseYaml(text));
+  const document = documentIn(file, text);
   const ref = document?.organisation?.ref;
   if (org && ref && org !== ref) throw invalid(`${file}: it sets up "${ref}", not "${org}".`);
   progress('Checking and saving', size);

@@ -42,6 +42,16 @@ test('text that looks like a number or a flag stays as it was typed', async (t) 
   assert.deepEqual([floor.building.name, floor.name, unit], ['No', '1.10', 'kWh']);
 });
 
+test('a file saved again with other line ends or key order changes nothing', async (t) => {
+  const { platform, write } = await filesOn(t);
+  const apply = async (text) => applySetupFile(platform, await write('setup.json', text));
+  const reversed = (_, value) =>
+    value.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
+  await apply(JSON.stringify(harbour()));
+  const again = await apply(JSON.stringify(harbour(), reversed, 2).replaceAll('\n', '\r'));
+  assert.deepEqual([again.created, again.updated], [{}, {}]);
+});
+
 test('JSON is read too, and its problems have lines', async (t) => {
   const { apply } = await filesOn(t);
   const json = JSON.stringify(harbour(), null, '\t');
@@ -63,6 +73,8 @@ test('every problem is named with its file and line', async (t) => {
     [YAML.replace('type: Marina', 'name: Again'), /line 5: .*keys must be unique/],
     [YAML.replace('site: north', 'site: *quay'), /setup\.yaml: Unresolved alias/],
     [`${YAML}---\n${YAML}`, /line 17: give each organisation its own file/],
+    [YAML.replace('name: North', 'name:\u00a0North'), /line 4: .*no-break space/],
+    [Buffer.from(`\ufeff${YAML}`, 'utf16le'), /Save it as UTF-8/],
     ['', /line 1: Expected keys and values here: organisation/],
   ]) {
     await assert.rejects(apply(text), { code: 'invalid', message });

@@ -74,6 +74,7 @@ test('bad input names its row and cause, and changes nothing', async (t) => {
     [after(berth('B', ',,2024-03-01,')), /row 3: it has dates but no tenant/],
     [after(berth('B', 'cafe,,01/02/2024,')), /row 3: .*--date-order/],
     [after(berth('B', 'cafe,,45292,')), /row 3: .*day number/],
+    [after(berth('B', 'cafe,,2024-03-01,Jun-24')), /row 3: to "Jun-24" needs its day/],
     [after(berth('')), /row 3: it has no serial/],
     [after(berth('1.23457E+11')), /row 3: the spreadsheet shortened a serial/],
     [after('A,Quay,Deck,water,m3'), /row 3: the kind of A is "water" here/],

@@ -55,6 +55,20 @@ test('end stamps cross a clock change by the new clock or the old', async (t) =>
   }
 });
 
+test("an end of 00:00 closes the day, beside that day's date or the next", async (t) => {
+  const read = await trying(t);
+  for (const date of ['2024-01-31', '2024-02-01']) {
+    const rows = [
+      '2024-01-31,23:00,1',
+      '2024-01-31,23:30,2',
+      `${date},00:00,4`,
+      '2024-02-01,00:30,8',
+    ];
+    const { months, gaps } = await read(rows.join('\n'), { stamp: 'end' });
+    assert.deepEqual([months.map(({ total }) => total), gaps], [[7, 8], []]);
+  }
+});
+
 test('short day: 23 and no gap; a time that never was asks for the zone', async (t) => {
   const read = await trying(t, { timeZone: 'Europe/Paris' });
   const rows = steady('2020-03-29T00:00', 30, Array(48).fill(0.5));
@@ -104,6 +118,21 @@ test('intervals may change length midway, or be days or months', async (t) => {
   assert.equal((await read(csv(hourly[0]), { ...power, minutes: 30 })).total, 0.5);
 });
 
+test('months may be spelled as spreadsheets do', async (t) => {
+  const read = await trying(t);
+  for (const names of [
+    ['Jan 2024', 'February 2024'],
+    ['Jan-24', 'Feb-24'],
+    ['01/2024', '2/2024'],
+  ]) {
+    const { months } = await read(csv(`${names[0]},31`, `${names[1]},29`));
+    assert.deepEqual(months, [
+      { period: '2024-01', total: 31 },
+      { period: '2024-02', total: 29 },
+    ]);
+  }
+});
+
 test("zeros before a logger started are not reads, but a new meter's are", async (t) => {
   const read = await trying(t);
   const totalOf = async (values, zeros) =>
@@ -126,6 +155,14 @@ const SAME_READINGS = {
   'month names, units beside':
     'When,Use\n13 Jan 2024 13:00,1200.5 kWh\n"Jan 13, 2024 14:00",2kwh\n',
   'no header, offsets': '2024-01-13 14:00:00+01:00, 1.2005e3\r2024-01-13T14:00:00.000Z, 2\r',
+  weekdays: 'When,Use\nSat 13 Jan 2024 13:00,1200.5\n"Saturday, 13/01/2024 14:00",2\n',
+  'both ends in one cell':
+    'Zeitraum;kWh\n13.01.2024 13:00 - 13.01.2024 14:00;1200,5\n13.01.2024 14:00 - 13.01.2024 15:00;2\n',
+  'both ends beside the date':
+    'Day,Hour,Use\n2024-01-13,13:00-14:00,1200.5\n2024-01-13,14:00-15:00,2\n',
+  'a start and an end beside the date':
+    'DATE,START TIME,END TIME,USAGE\n2024-01-13,13:00,13:59,1200.5\n2024-01-13,14:00,14:59,2\n',
+  'offsets that look like ends': 'at,v\n2024-01-13 08:00-05:00,1200.5\n2024-01-13 09:00-05:00,2\n',
   'epoch milliseconds': '1705150800000|1200.5\n1705154400000|2\n',
   'digits only': 'at,v\n202401131300,1200.5\n202401131400,2\n',
   'from and to':
@@ -195,10 +232,16 @@ test('bad input names its row and cause, and nothing is stored', async (t) => {
     [around('2031-01-01 02:00,1'), /row 4: .*in the future/],
     [around('2024-01-01 02:00,"1'), /row 4: .*quote mark/],
     [around(''), /no column "use". The columns are: time, value/, { value: 'use' }],
-    [around(''), /no row matches --where/, { where: [{ column: 'time', text: 'x' }] }],
+    [
+      around(''),
+      /no row matches --where. Column 1 \(time\) has "2024/,
+      { where: [{ column: 'time', text: 'x' }] },
+    ],
     [around(''), /no meter "E-9"/, { meter: 'E-9' }],
     [csv('45292,1', '45293,1'), /day numbers/],
     ['1\n'.repeat(600_001), /over 600,000 lines/],
+    [csv('2024-01-13 00:00 CET,1', '2024-01-13 01:00,1'), /row 2: .*zone by letters/],
+    [csv(), /holds no readings/],
     ['', /it is empty/],
   ]) {
     await assert.rejects(readings(text, options), { statusCode: 400, message });

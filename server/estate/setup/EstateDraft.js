@@ -1,7 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
 import { insertRows } from '../../db/bulk.js';
 import { indexBy } from '../../support/collections.js';
 import { invalid } from '../../support/errors.js';
 import { newId } from '../../support/ids.js';
+import { folded } from '../folded.js';
 
 // In the order in which they can be written.
 const COLUMNS = {
@@ -19,12 +21,17 @@ const COLUMNS = {
 const stored = (value) =>
   typeof value === 'object' && value !== null ? JSON.stringify(value) : (value ?? null);
 const byRef = (records) => indexBy(records.values(), (record) => record.ref);
-const foldRef = (ref) => ref.toLowerCase();
-const placeKey = (parent, name) => `${parent.id} ${name.toLowerCase()}`;
+const placeKey = (parent, name) => `${parent.id} ${folded(name)}`;
 
 export function requireKeys(given, keys, subject) {
   const absent = keys.filter((key) => given[key] === undefined);
   if (absent.length > 0) throw invalid(`${subject} is new, so it needs: ${absent.join(', ')}.`);
+}
+
+/** A ref that only looks new would split one record in two. */
+export function refuseLookalike(ref, lookalike) {
+  if (!lookalike) return;
+  throw invalid(`"${ref}" and "${lookalike}" differ only in case or spacing. Use one spelling.`);
 }
 
 /** Changes to a private copy of an estate, checked as a whole before any is written. */
@@ -57,20 +64,19 @@ export class EstateDraft {
     return record;
   }
 
-  /** A site, tenant, tariff or meter. A ref that only looks new would split one record in two. */
+  /** A site, tenant, tariff or meter. */
   add(table, ref, fields) {
-    this.#refs[table] ??= indexBy(this[table].keys(), foldRef);
-    const lookalike = this.#refs[table].get(foldRef(ref));
-    if (lookalike)
-      throw invalid(`"${ref}" and "${lookalike}" differ only in case. Use one spelling.`);
-    this.#refs[table].set(foldRef(ref), ref);
+    this.#refs[table] ??= indexBy(this[table].keys(), folded);
+    const lookalike = this.#refs[table].get(folded(ref));
+    refuseLookalike(ref, lookalike);
+    this.#refs[table].set(folded(ref), ref);
     return this[table].set(ref, this.create(table, fields)).get(ref);
   }
 
   /** Sets the columns that `fields` gives, and answers which of them changed. */
   update(table, record, fields) {
     const changed = Object.keys(fields).filter(
-      (key) => fields[key] !== undefined && stored(fields[key]) !== stored(record[key]),
+      (key) => fields[key] !== undefined && !isDeepStrictEqual(fields[key], record[key] ?? null),
     );
     for (const key of changed) record[key] = fields[key];
     if (changed.length > 0 && !this.#touched[table].has(record)) {

@@ -1,5 +1,6 @@
 import { array, number, object, string } from 'yup';
 import { readTypedTime } from '#rules/typedTime';
+import { asTyped, isWholeMonth, orderShownBy, readTime } from '../spelledTime.js';
 
 // The parts that the setup file's schema is made of. Messages name the key; the line is added later.
 
@@ -66,8 +67,32 @@ export function choice(values, aliases = {}) {
   );
 }
 
+/** A date in any spelling that can mean only one day, as `readTypedTime` takes it. */
+function respelled(given) {
+  if (typeof given !== 'string' || readTypedTime(given)) return given;
+  const order = orderShownBy(given);
+  const isSure = order !== 'either' && /\d{4}/.test(given) && !isWholeMonth(given);
+  const time = isSure && readTime(given, order ?? 'dmy');
+  return time ? asTyped(time) : given;
+}
+
+const spelledDate = (rule, holds) =>
+  text()
+    .transform(respelled)
+    .test({
+      name: 'date',
+      skipAbsent: true,
+      test: holds,
+      message: (fault) =>
+        must(rule)(fault) +
+        (orderShownBy(fault.value) === 'either' ? ' That could be day first or month first.' : ''),
+    });
+
+export const date = () =>
+  spelledDate('be a date such as 2024-06-01', (value) => readTypedTime(value)?.hasTime === false);
+
 export const dateOrTime = () =>
-  holding(text(), 'be a date such as 2024-06-30, or 2024-06-30 14:00', (value) =>
+  spelledDate('be a date such as 2024-06-30, or 2024-06-30 14:00', (value) =>
     Boolean(readTypedTime(value)),
   );
 

@@ -1,5 +1,6 @@
 import { newId } from '../../support/ids.js';
-import { requireKeys } from './EstateDraft.js';
+import { folded } from '../folded.js';
+import { refuseLookalike, requireKeys } from './EstateDraft.js';
 import { at, problemAt } from './problems.js';
 
 /** Later bills adjust earlier ones by their amounts, which only works within one currency. */
@@ -24,6 +25,9 @@ export async function mergeOrganisation(trx, given) {
     .where('ref', '=', given.ref)
     .executeTakeFirst();
   if (!stored) {
+    const others = await trx.selectFrom('organisations').select('ref').execute();
+    const lookalike = others.find(({ ref }) => folded(ref) === folded(given.ref));
+    at(['organisation', 'ref'], () => refuseLookalike(given.ref, lookalike?.ref));
     const subject = `Organisation "${given.ref}"`;
     at(['organisation'], () => requireKeys(given, ['name', 'currency'], subject));
     const orgId = newId();

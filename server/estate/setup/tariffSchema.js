@@ -1,8 +1,8 @@
 import { lazy, object } from 'yup';
-import { readTypedTime } from '#rules/typedTime';
 import {
   amount,
   choice,
+  date,
   distinct,
   holding,
   listOf,
@@ -78,11 +78,7 @@ const ofNoType = object({ type }).typeError(must('each have a type')).nonNullabl
 const charge = lazy((given) => chargeOfType.get(`${given?.type}`.trim().toLowerCase()) ?? ofNoType);
 
 const version = wholeRecord({
-  from: holding(
-    text().required(missing),
-    'be a date such as 2024-06-01',
-    (value) => readTypedTime(value)?.hasTime === false,
-  ),
+  from: date().required(missing),
   taxRate: holding(amount(0, 100), 'be a fraction, such as 0.05 for 5%', (rate) => rate < 1),
   charges: listOf(charge, 50).required(missing),
 });

@@ -1,5 +1,6 @@
+import { asTyped, isWholeMonth, readTime } from '../../estate/spelledTime.js';
 import { DAY } from '../../support/calendar.js';
-import { dateOrderOf, notADate, readTime } from '../table/dates.js';
+import { dateOrderOf, notADate } from '../table/dates.js';
 import { decimalMarkOf, readNumber } from '../table/numbers.js';
 import { isTotalLabel, refuseOverflow } from '../table/readTable.js';
 
@@ -7,13 +8,6 @@ const NUMBER_COLUMNS = ['multiplier', 'wrapsAt', 'x', 'y'];
 const DATE_COLUMNS = ['from', 'to'];
 const LEFT_BLANK = /^(|-+|–|—|n\/a)$/i;
 const SHORTENED_NUMBER = /^\d[.,]\d+E\+\d+$/i;
-
-/** A date as the setup file writes it. */
-function typed({ clock, hasTime, offset }) {
-  const iso = new Date(clock - (offset ?? 0)).toISOString();
-  if (offset !== null) return iso;
-  return hasTime ? iso.slice(0, 19) : iso.slice(0, 10);
-}
 
 function readCells(table, records, options) {
   const cellsOf = (columns) =>
@@ -27,6 +21,8 @@ function readCells(table, records, options) {
     if (!Number.isFinite(fields[key])) throw table.refuse(row, `${key} "${text}" is not a number.`);
   }
   const dates = cellsOf(DATE_COLUMNS);
+  const month = dates.find(({ text }) => isWholeMonth(text));
+  if (month) throw table.refuse(month.row, `${month.key} "${month.text}" needs its day too.`);
   const order = dateOrderOf(table, dates, options.dateOrder);
   const times = dates.map(({ text }) => readTime(text, order));
   const unread = dates[times.indexOf(null)];
@@ -34,7 +30,7 @@ function readCells(table, records, options) {
   // Spreadsheets add 00:00 to plain dates. Taken as an instant, "to" would lose its last day.
   const plain = times.every(({ clock, offset }) => offset === null && clock % DAY === 0);
   for (const [index, { fields, key }] of dates.entries()) {
-    fields[key] = typed(plain ? { ...times[index], hasTime: false } : times[index]);
+    fields[key] = asTyped(plain ? { ...times[index], hasTime: false } : times[index]);
   }
 }
 

@@ -1,6 +1,5 @@
+import { folded } from '../../estate/folded.js';
 import { groupBy } from '../../support/collections.js';
-
-const folded = (text) => text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
 
 /** Gives a function from a cell to the ref that it means: a ref or a name, in any letter case. */
 function refFinder(table, records, subject) {

@@ -1,6 +1,6 @@
-import { timeShapeOf } from '../table/dates.js';
 import { mostCommon } from '../table/readTable.js';
 import { Headings } from './Headings.js';
+import { cellShapeOf } from './timeSpans.js';
 import { looksLikeValue } from './values.js';
 
 const HEAD_ROWS = 60;
@@ -8,7 +8,7 @@ const SAMPLE_ROWS = 600;
 const LONG_ID = /^\d{13,}$/;
 const EDGE_HEADINGS = { start: /\b(from|start|begin)\b/i, end: /\b(until|end|to)\b/i };
 
-const isHeading = (text) => Boolean(text) && !timeShapeOf(text) && !looksLikeValue(text);
+const isHeading = (text) => Boolean(text) && !cellShapeOf(text) && !looksLikeValue(text);
 
 /** Rows from all through the file, since a column can be empty for months. */
 function sampleOf(rows) {
@@ -19,11 +19,11 @@ function sampleOf(rows) {
 /** The columns that hold times in the usual row, each with its shape. */
 function timeShapesIn(sample) {
   const patterns = sample
-    .map(({ cells }) => cells.flatMap((text, index) => (timeShapeOf(text) ? [index] : [])))
+    .map(({ cells }) => cells.flatMap((text, index) => (cellShapeOf(text) ? [index] : [])))
     .filter((indexes) => indexes.length > 0);
   const usual = mostCommon(patterns.map(String)).value?.split(',').map(Number) ?? [];
   return usual.map((index) => {
-    const shapes = sample.map(({ cells }) => timeShapeOf(cells[index] ?? '')).filter(Boolean);
+    const shapes = sample.map(({ cells }) => cellShapeOf(cells[index])).filter(Boolean);
     return { index, shape: mostCommon(shapes).value };
   });
 }
@@ -55,13 +55,13 @@ function headersAbove(rows, shapes) {
   const head = rows.slice(0, HEAD_ROWS);
   const isReading = ({ cells }) =>
     shapes.length > 0 &&
-    shapes.every(({ index, shape }) => timeShapeOf(cells[index] ?? '') === shape) &&
+    shapes.every(({ index, shape }) => cellShapeOf(cells[index]) === shape) &&
     cells.some((text, index) => looksLikeValue(text) && index !== shapes[0].index);
   const end = head.findIndex(isReading);
   return head
     .slice(0, end < 0 ? undefined : end)
     .filter(({ cells }) => cells.filter(isHeading).length > 1)
-    .filter(({ cells }) => !cells.some(timeShapeOf))
+    .filter(({ cells }) => !cells.some(cellShapeOf))
     .reverse();
 }
 
@@ -72,13 +72,16 @@ function timeColumns(headings, shapes, { as, time, stamp = 'start' }) {
     return names.map((name) => headings.columnOf(name)).sort((a, b) => isClock(a) - isClock(b));
   }
   const choices = timeChoices(shapes);
-  const edges = choices.filter(([date]) => EDGE_HEADINGS[stamp].test(headings.textOf(date)));
+  const isEdge = (index) => EDGE_HEADINGS[stamp].test(headings.textOf(index));
+  // Beside a shared date, an end of 00:00 belongs to the next day, so only a start is taken unasked.
+  const byClock = stamp === 'start' ? choices.filter((choice) => isEdge(choice.at(-1))) : [];
+  const edges = byClock.length === 1 ? byClock : choices.filter(([date]) => isEdge(date));
   if (as !== 'register' && edges.length === 1) return edges[0];
   return headings.theOnly(choices, {
     subject: 'dates',
     option: '--time',
     ifNone:
-      "They should look like 2024-06-30 14:00 or 1719756000. A spreadsheet's day numbers must be formatted as dates.",
+      'They should look like 2024-06-30 14:00 or 1719756000. In a spreadsheet, format day numbers as dates, and epoch times as plain digits.',
   });
 }
 
@@ -92,12 +95,15 @@ function valueColumn(headings, body, time, { value }) {
 /** Finds the `time` columns, the `value` column, the `where` filters and the `header` row, if any. */
 export function findColumns(table, options) {
   const sample = sampleOf(table.rows);
+  if (!sample.some(({ cells }) => cells.some((text) => /^\p{Nd}|\p{Nd}$/u.test(text)))) {
+    throw table.refuse(null, 'it holds no readings, only text.');
+  }
   const shapes = timeShapesIn(sample);
   const headings = new Headings(table, headersAbove(table.rows, shapes));
   const { header } = headings;
   const time = timeColumns(headings, shapes, options);
   const body = sample.filter(
-    (row) => row.number > (header?.number ?? 0) && timeShapeOf(row.cells[time[0]] ?? ''),
+    (row) => row.number > (header?.number ?? 0) && cellShapeOf(row.cells[time[0]]),
   );
   const value = valueColumn(headings, body, time, options);
   if (time.includes(value)) throw table.refuse(header, '--time and --value are the same column.');

@@ -1,4 +1,5 @@
 import { instantsOfClock } from '../../estate/localTime.js';
+import { DAY, HOUR } from '../../support/calendar.js';
 import { groupBy } from '../../support/collections.js';
 
 function runsBackwards(entries) {
@@ -7,6 +8,17 @@ function runsBackwards(entries) {
     balance += Math.sign(entries[index].clock - entries[index - 1].clock);
   }
   return balance < 0;
+}
+
+/** A day's last interval may end at 00:00 beside the date on which it began. That means 24:00. */
+function closeDays(entries) {
+  for (const [index, entry] of entries.entries()) {
+    const midnight = entry.clock + DAY;
+    const sinceLast = midnight - entries[index - 1]?.clock;
+    const endsItsDay =
+      sinceLast > 0 && sinceLast <= HOUR && !(entries[index + 1]?.clock <= midnight);
+    if (entry.clock % DAY === 0 && endsItsDay) entry.clock = midnight;
+  }
 }
 
 /** Which of the two instants of a repeated hour each row of that clock time belongs to. */
@@ -69,6 +81,7 @@ function disagreement(table, columns, kept, entry) {
 /** The entries in time order, one for each instant. */
 export function placeInTime(table, columns, entries, options, skipped) {
   const oldestFirst = runsBackwards(entries) ? entries.toReversed() : entries;
+  if (options.stamp === 'end' && columns.time.length > 1) closeDays(oldestFirst);
   resolveClocks(table, oldestFirst, options);
   const placed = [];
   for (const entry of oldestFirst.filter(({ at }) => at !== null).sort((a, b) => a.at - b.at)) {

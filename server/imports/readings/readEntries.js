@@ -1,13 +1,15 @@
-import { dateOrderOf, notADate, readTime, timeShapeOf } from '../table/dates.js';
+import { readTime } from '../../estate/spelledTime.js';
+import { dateOrderOf, notADate } from '../table/dates.js';
 import { decimalMarkOf, readNumber } from '../table/numbers.js';
 import { isTotalLabel, refuseOverflow } from '../table/readTable.js';
+import { cellShapeOf, startsOfSpans } from './timeSpans.js';
 import { isNoValue, looksLikeValue, withoutUnit } from './values.js';
 
 /** Sorts the rows under the header into those with a time and the rest, which it counts. */
 function timedRows(table, { header, time, value, where }, skipped) {
   const body = table.rows.filter((row) => row.number > (header?.number ?? 0));
   skipped.text = table.rows.length - body.length - (header ? 1 : 0);
-  const hasDate = ({ cells }) => timeShapeOf(cells[time[0]] ?? '') !== null;
+  const hasDate = ({ cells }) => cellShapeOf(cells[time[0]]) !== null;
   const [first, last] = [body.find(hasDate), body.findLast(hasDate)];
   const timed = [];
   for (const row of body) {
@@ -26,12 +28,22 @@ function timedRows(table, { header, time, value, where }, skipped) {
   return timed;
 }
 
+function withoutEnds(table, timed, { as, stamp }) {
+  const starts = timed.length > 0 && startsOfSpans(timed.map(({ text }) => text));
+  if (!starts) return timed;
+  if (as === 'register' || stamp === 'end') {
+    const wayOut = as === 'register' ? 'a register is read at one time' : 'leave out --stamp end';
+    throw table.refuse(timed[0].row, `"${timed[0].text}" gives a start and an end: ${wayOut}.`);
+  }
+  return timed.map((entry, index) => ({ ...entry, text: starts[index] }));
+}
+
 /**
  * The table's readings in file order, each `{row, text, clock, offset, value}`. An empty cell gives
  * a null value, since its time still says how long intervals are and which hour is the repeated one.
  */
 export function readEntries(table, columns, options, skipped) {
-  const timed = timedRows(table, columns, skipped);
+  const timed = withoutEnds(table, timedRows(table, columns, skipped), options);
   const order = dateOrderOf(table, timed, options.dateOrder);
   const numbers = timed.map(({ row, valueText }) => ({
     row,

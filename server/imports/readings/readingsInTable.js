@@ -7,6 +7,8 @@ import { readEntries } from './readEntries.js';
 import { gapsBetweenIntervals, gapsBetweenReads, measureIntervals } from './spacing.js';
 import { unitCalled, usesOf } from './values.js';
 
+const MOST_SHOWN = 6;
+
 const hasValue = ({ value }) => value !== null;
 
 function asRegisters(table, placed, meter, { unit, zeros }, skipped) {
@@ -68,6 +70,15 @@ function doubtsAbout({ headings, time, value }, entries, { unit, zone, calendar 
   return doubts;
 }
 
+function noMatch(table, { header, headings, where }) {
+  const body = table.rows.filter((row) => row.number > (header?.number ?? 0));
+  const held = where.map(({ index }) => {
+    const texts = [...new Set(body.map(({ cells }) => `"${cells[index] ?? ''}"`))];
+    return `Column ${headings.nameOf([index])} has ${texts.slice(0, MOST_SHOWN).join(', ')}${texts.length > MOST_SHOWN ? ' and more' : ''}.`;
+  });
+  return `no row matches --where. ${held.join(' ')}`;
+}
+
 /** A table's `readings` for the store, with the `entries` they came from and what was left out. */
 export function readingsInTable(table, meter, given) {
   const options = { ...given, calendar: calendarOf(given.zone ?? meter.site.timeZone) };
@@ -76,8 +87,10 @@ export function readingsInTable(table, meter, given) {
   const entries = readEntries(table, columns, options, skipped);
   const placed = placeInTime(table, columns, entries, options, skipped);
   if (!placed.some(hasValue)) {
-    const cause = skipped.filtered ? 'matches --where' : 'has both a time and a value';
-    throw table.refuse(null, `no row ${cause}.`);
+    throw table.refuse(
+      null,
+      skipped.filtered ? noMatch(table, columns) : 'no row has both a time and a value.',
+    );
   }
   const shape = options.as === 'register' ? asRegisters : asIntervals;
   const found = shape(table, placed, meter, options, skipped);
