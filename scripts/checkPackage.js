@@ -15,7 +15,7 @@ async function fetched(url, options) {
   return response;
 }
 
-const WEB_FILE = /\/(?:_expo|assets)\/[^"'\s]+\.(?:m?js|css|ttf|woff2|png)/g;
+const WEB_FILE = /(?<=")\/(?:_expo|assets)\/[^"'\s]+\.(?:m?js|css|ttf|woff2|png)/g;
 
 /** Fetches the page and every file that it leads to. A Set's loop also visits what is added in it. */
 async function checkWebApp({ address }) {
