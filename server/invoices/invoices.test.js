@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import * as fontkit from 'fontkit';
 import { billingSite, energy, meter, ok, stay } from '../billing/testing/billingSite.js';
 import { testApi } from '../testing/testApi.js';
 import { billPdf } from './billPdf.js';
 import { loadFontsFor } from './pdf/fonts.js';
+import { PLAIN } from './pdf/shaping.js';
 import { Typesetter } from './pdf/typesetter.js';
 
 // Poppler is a reader that shares no code with the writer.
@@ -141,6 +143,25 @@ test('right-to-left text keeps its numbers and brackets the right way round', as
     features.rightToLeft ? [...text].reverse().join('') : text,
   );
   assert.equal(leftToRight.join(''), `Ltd (24) ${[...'شركة'].reverse().join('')}`);
+});
+
+test('plain text shaped in pairs is what shaping it whole gives', async () => {
+  const characters = Array.from({ length: 0x2300 }, (_, code) => String.fromCharCode(code));
+  const unit = fc.oneof(
+    fc.constantFrom(...characters.filter((each) => PLAIN.test(each))),
+    fc.constantFrom(...'fi AVTo.,147:/x-'),
+  );
+  const font = (await loadFontsFor(''))(' ').regular;
+  const untouched = fontkit.create(Buffer.from(font.stream.buffer));
+  const placed = ({ glyphs, positions }) => glyphs.map(({ id }, at) => ({ id, ...positions[at] }));
+  const agrees = (text, figures) => {
+    const whole = untouched.layout(text, { calt: false, tnum: figures });
+    assert.deepEqual(placed(font.shaped(text, { figures })), placed(whole));
+  };
+  fc.assert(fc.property(fc.string({ unit, maxLength: 30, size: 'max' }), fc.boolean(), agrees), {
+    seed: 4,
+    numRuns: 200,
+  });
 });
 
 test('any text wraps within its column, with no empty glyph', async () => {

@@ -2,41 +2,12 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import * as fontkit from 'fontkit';
 import { LRUCache } from 'lru-cache';
+import { withRememberedShapes } from './shaping.js';
 
 const require = createRequire(import.meta.url);
 
-/**
- * Parsing and shaping cost more than the rest of an invoice, so a font is parsed once and
- * remembers the runs it has shaped. pdfkit hands its `features` option to `layout` untouched,
- * which is how `{figures, rightToLeft}` get here.
- */
-function remembering(font, name) {
-  const shape = font.layout.bind(font);
-  const runs = new LRUCache({ max: 2000 });
-  font.shaped = (text, { figures = false, rightToLeft = false }) => {
-    const key = `${Number(figures)}${Number(rightToLeft)}${text}`;
-    if (!runs.has(key)) {
-      // Inter's contextual forms would turn "->" in a name into an arrow.
-      const features = { calt: !name.startsWith('Inter'), tnum: figures };
-      runs.set(key, shape(text, features, null, null, rightToLeft ? 'rtl' : 'ltr'));
-    }
-    return runs.get(key);
-  };
-  // pdfkit scales the positions in place, so it gets its own.
-  font.layout = (text, options) => {
-    const { glyphs, positions, advanceWidth } = font.shaped(text, options);
-    return {
-      glyphs,
-      positions: positions.map((position) => ({ ...position })),
-      advanceWidth: (advanceWidth * 1000) / font.unitsPerEm,
-    };
-  };
-  // pdfkit takes two fonts of one name for the same font, whatever their weights.
-  return Object.defineProperty(font, 'postscriptName', { value: name });
-}
-
 const openInter = (style) =>
-  remembering(
+  withRememberedShapes(
     fontkit.openSync(require.resolve(`@expo-google-fonts/inter/${style}/Inter_${style}.ttf`)),
     `Inter-${style}`,
   );
@@ -67,7 +38,7 @@ const openSlices = new LRUCache({
       Buffer.from(await decompress(await readFile(require.resolve(file)))),
     );
     const name = file.split('/').at(-1).replace('-wght-normal.woff2', '');
-    const atWeight = (wght) => remembering(font.getVariation({ wght }), `${name}-${wght}`);
+    const atWeight = (wght) => withRememberedShapes(font.getVariation({ wght }), `${name}-${wght}`);
     return { regular: atWeight(400), bold: atWeight(600) };
   },
   ignoreFetchAbort: true,

@@ -5,6 +5,13 @@ import { COLOURS, PAGE } from './style.js';
 const LINE_HEIGHT = 1.45;
 const BASELINE = 1.08;
 
+/** pdfkit measures each text twice, to align it and to move its cursor. The sheet needs neither. */
+class PlacedTextDocument extends PDFDocument {
+  widthOfString() {
+    return 0;
+  }
+}
+
 export const heightOf = (rows, gap = 0) => rows.reduce((sum, row) => sum + row.height + gap, 0);
 
 /**
@@ -18,7 +25,7 @@ export class Sheet {
 
   constructor(typesetter, info) {
     this.typesetter = typesetter;
-    this.doc = new PDFDocument({
+    this.doc = new PlacedTextDocument({
       size: 'A4',
       margin: 0,
       font: null,

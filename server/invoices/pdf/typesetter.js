@@ -1,9 +1,9 @@
 import bidiFactory from 'bidi-js';
+import { PLAIN } from './shaping.js';
 
 export const UNPRINTABLE_MARK = '□';
 
 const bidi = bidiFactory();
-const PLAIN = /^[ -¬®-ÿ–—•−]*$/;
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/u;
 const JOINS_PREVIOUS = /\p{M}|\p{Join_Control}/u;
 const FINER_BREAKS = ['word', 'grapheme'].map(
