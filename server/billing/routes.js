@@ -13,16 +13,11 @@ import {
 } from '../http/schemas.js';
 import { OUTCOMES } from '../notices/deliveryReport.js';
 import { acknowledgeChecks } from './acknowledgements.js';
-import { approveRun } from './approveRun.js';
 import { BILL_ORDERS, listIssuedBills, listRunBills, loadBill } from './bills.js';
 import { listDeliveries, retryRun } from './deliveries.js';
 import { addEntry, removeEntry, setHeld } from './draftBills.js';
-import { ensureRun, recalculateRun } from './drafts.js';
-import { exportRun } from './exportRun.js';
-import { publishRun } from './publishRun.js';
 import { listRuns, loadRun } from './runView.js';
 import * as schemas from './schemas.js';
-import { sendRun } from './sendRun.js';
 
 const forOperators = (schema) => ({ config: { access: 'operator' }, schema });
 const forMembers = (schema) => ({ config: { access: 'member' }, schema });
@@ -34,7 +29,7 @@ const byBill = object({ id, billId: id }, ['id', 'billId']);
 const byEntry = object({ id, billId: id, entryId: id }, ['id', 'billId', 'entryId']);
 const billOf = ({ params }) => ({ runId: params.id, billId: params.billId });
 
-function runRoutes(app, platform) {
+function runRoutes(app, platform, backOffice) {
   app.get(
     '/billing-runs',
     forOperators({
@@ -52,7 +47,7 @@ function runRoutes(app, platform) {
       response: { 200: schemas.run },
     }),
     async ({ actor, body }) =>
-      loadRun(platform, actor, await ensureRun(platform, actor, body.period)),
+      loadRun(platform, actor, await backOffice.ensureRun(actor, body.period)),
   );
   app.get(
     '/billing-runs/:id',
@@ -95,7 +90,7 @@ function runRoutes(app, platform) {
       response: { 200: { content: { 'text/csv': { schema: text } } } },
     }),
     async ({ actor, params }, reply) => {
-      const { filename, content } = await exportRun(platform, actor, params.id);
+      const { filename, content } = await backOffice.exportRun(actor, params.id);
       reply.type('text/csv; charset=utf-8');
       reply.header('content-disposition', `attachment; filename="${filename}"`);
       return content;
@@ -109,7 +104,7 @@ async function allowNoBody({ headers }) {
   if (isEmpty) delete headers['content-type'];
 }
 
-function runActions(app, platform) {
+function runActions(app, platform, backOffice) {
   /** Each action on a run answers the run. */
   const action = (path, { method = 'POST', bodyLimit, ...schema }, act) =>
     app.route({
@@ -123,10 +118,9 @@ function runActions(app, platform) {
         return loadRun(platform, request.actor, request.params.id);
       },
     });
-  const onRun = (act) => (request) =>
-    act(platform, request.actor, request.params.id, request.body ?? {});
+  const onRun = (act) => (request) => act(request.actor, request.params.id, request.body ?? {});
 
-  action('recalculate', { summary: 'Calculate a draft again' }, onRun(recalculateRun));
+  action('recalculate', { summary: 'Calculate a draft again' }, onRun(backOffice.recalculateRun));
   action(
     'acknowledge',
     {
@@ -136,7 +130,7 @@ function runActions(app, platform) {
         'version',
       ]),
     },
-    onRun(acknowledgeChecks),
+    onRun(acknowledgeChecks.bind(null, platform)),
   );
   action(
     'approve',
@@ -145,17 +139,21 @@ function runActions(app, platform) {
       bodyLimit: LONG_LIST_BYTES,
       body: object({ version: integer, acknowledge: schemas.ids }, ['version']),
     },
-    onRun(approveRun),
+    onRun(backOffice.approveRun),
   );
-  action('publish', { summary: 'Number the bills and show them to tenants' }, onRun(publishRun));
-  action('send', { summary: 'Notify the tenants' }, onRun(sendRun));
+  action(
+    'publish',
+    { summary: 'Number the bills and show them to tenants' },
+    onRun(backOffice.publishRun),
+  );
+  action('send', { summary: 'Notify the tenants' }, onRun(backOffice.sendRun));
   action(
     'deliveries/retry',
     {
       summary: 'Queue again what did not reach its tenant',
       body: nullable(object({ billIds: schemas.ids })),
     },
-    onRun(retryRun),
+    onRun(retryRun.bind(null, platform)),
   );
   action(
     'bills/:billId/hold',
@@ -198,8 +196,8 @@ function billRoutes(app, platform) {
   );
 }
 
-export function billingRoutes(app, platform) {
-  runRoutes(app, platform);
-  runActions(app, platform);
+export function billingRoutes(app, platform, backOffice) {
+  runRoutes(app, platform, backOffice);
+  runActions(app, platform, backOffice);
   billRoutes(app, platform);
 }

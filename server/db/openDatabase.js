@@ -6,17 +6,17 @@ import { sqliteDialect } from './sqliteDialect.js';
 
 export const sqliteFileIn = (dataDir) => path.join(dataDir, 'emc.sqlite');
 
-async function dialectFor({ databaseUrl, dataDir, queryTimeoutMs }) {
+async function dialectFor({ databaseUrl, dataDir, queryTimeoutMs }, writeQueue) {
   if (databaseUrl)
     return (await import('./postgresDialect.js')).postgresDialect(databaseUrl, queryTimeoutMs);
-  if (!dataDir) return sqliteDialect(':memory:');
+  if (!dataDir) return sqliteDialect(':memory:', writeQueue);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return sqliteDialect(sqliteFileIn(dataDir));
+  return sqliteDialect(sqliteFileIn(dataDir), writeQueue);
 }
 
 /** PostgreSQL at `databaseUrl`, else SQLite in `dataDir`, else SQLite in memory; migrated. */
-export async function openDatabase(location) {
-  const db = new Kysely({ dialect: await dialectFor(location) });
+export async function openDatabase(location, writeQueue) {
+  const db = new Kysely({ dialect: await dialectFor(location, writeQueue) });
   try {
     await migrate(db, { blob: location.databaseUrl ? 'bytea' : 'blob' });
   } catch (error) {

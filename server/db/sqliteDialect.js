@@ -3,6 +3,7 @@ import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { unavailable } from '../support/errors.js';
+import { newWriteQueue, takeTurn } from './writeQueue.js';
 
 // Kysely's own SQLite driver has one connection, prepares every statement anew, and blocks the
 // event loop while another process writes. Here reads go on beside a transaction, and writers queue.
@@ -62,7 +63,7 @@ class Connection {
     const { reader, writer } = this.driver;
     if (this.endTurn) return writer.run(sql, parameters);
     if (reader?.isReadOnly(sql)) return reader.run(sql, parameters);
-    const endTurn = await this.driver.takeTurn();
+    const endTurn = await takeTurn(this.driver.writeQueue);
     try {
       return await this.driver.whenUnlocked(sql, parameters);
     } finally {
@@ -72,23 +73,15 @@ class Connection {
 }
 
 class Driver {
-  #lastTurn = Promise.resolve();
-
-  constructor(file) {
+  constructor(file, writeQueue) {
     this.file = file;
+    this.writeQueue = writeQueue;
   }
 
   async init() {
     this.writer = new Handle(this.file);
     this.writer.database.pragma('busy_timeout = 0');
     this.reader = this.writer.database.memory ? null : new Handle(this.file);
-  }
-
-  takeTurn() {
-    const previous = this.#lastTurn;
-    return new Promise((granted) => {
-      this.#lastTurn = new Promise((endTurn) => previous.then(() => granted(endTurn)));
-    });
   }
 
   async whenUnlocked(text, parameters) {
@@ -109,7 +102,7 @@ class Driver {
   }
 
   async beginTransaction(connection) {
-    connection.endTurn = await this.takeTurn();
+    connection.endTurn = await takeTurn(this.writeQueue);
     await this.whenUnlocked('begin immediate');
   }
 
@@ -128,14 +121,15 @@ class Driver {
   }
 
   async destroy() {
-    await this.#lastTurn;
+    const endTurn = await takeTurn(this.writeQueue);
     this.reader?.database.close();
     this.writer?.database.close();
+    endTurn();
   }
 }
 
-export const sqliteDialect = (file) => ({
-  createDriver: () => new Driver(file),
+export const sqliteDialect = (file, writeQueue = newWriteQueue()) => ({
+  createDriver: () => new Driver(file, writeQueue),
   createAdapter: () => new SqliteAdapter(),
   createIntrospector: (db) => new SqliteIntrospector(db),
   createQueryCompiler: () => new SqliteQueryCompiler(),

@@ -63,7 +63,7 @@ const SECURITY_HEADERS = {
   },
 };
 
-async function api(app, platform) {
+async function api(app, platform, backOffice) {
   guardRoutes(app, platform);
   prepareOnIngest(app, platform);
   app.addHook('onRequest', (request, reply, done) => {
@@ -84,11 +84,13 @@ async function api(app, platform) {
     { config: { access: 'public' }, schema: { summary: 'This API as OpenAPI 3' } },
     async () => app.swagger(),
   );
-  for (const routes of SUBJECTS) await app.register(async (scope) => routes(scope, platform));
+  for (const routes of SUBJECTS) {
+    await app.register(async (scope) => routes(scope, platform, backOffice));
+  }
 }
 
 /** The HTTP server, not yet listening. `prepare` may add hooks ahead of every route. */
-export async function buildServer(platform, { prepare } = {}) {
+export async function buildServer(platform, { backOffice, prepare }) {
   const app = Fastify({
     trustProxy: platform.settings.trustProxy,
     bodyLimit: 256 * 1024,
@@ -100,7 +102,7 @@ export async function buildServer(platform, { prepare } = {}) {
   await app.register(helmet, SECURITY_HEADERS);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(swagger, OPENAPI);
-  await app.register((scope) => api(scope, platform), { prefix: '/api' });
+  await app.register((scope) => api(scope, platform, backOffice), { prefix: '/api' });
   await app.register(async (scope) => accountPages(scope, platform));
   await serveWebApp(app, platform);
   return app;

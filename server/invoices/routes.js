@@ -1,12 +1,11 @@
 import { byId } from '../http/schemas.js';
-import { billPdf } from './billPdf.js';
 
 const pdfAnswer = {
   description: 'The invoice',
   content: { 'application/pdf': { schema: { type: 'string', format: 'binary' } } },
 };
 
-export function invoiceRoutes(app, platform) {
+export function invoiceRoutes(app, platform, backOffice) {
   app.get(
     '/bills/:id/pdf',
     {
@@ -18,7 +17,7 @@ export function invoiceRoutes(app, platform) {
       },
     },
     async ({ actor, params }, reply) => {
-      const { filename, content } = await billPdf(platform, { ...actor, billId: params.id });
+      const { filename, content } = await backOffice.billPdf({ ...actor, billId: params.id });
       return reply
         .type('application/pdf')
         .header('content-disposition', `inline; filename="${filename}"`)

@@ -5,6 +5,7 @@ export const EARLIEST = Date.UTC(2005, 0, 1);
 const MOST_AHEAD = 15 * MINUTE;
 export const LONGEST_INTERVAL = 31 * DAY + HOUR;
 const LARGEST = 1e12;
+export const MOST_READINGS = 100_000;
 
 function problemWithNumber(name, value, { signed = false } = {}) {
   if (!Number.isFinite(value)) return `${name} is not a finite number`;

@@ -1,5 +1,7 @@
 import { dateOfDay, dayOfDate, MINUTE } from '../support/calendar.js';
-import { problemWith } from './checkReading.js';
+import { invalid, Refusal } from '../support/errors.js';
+import { parseJson } from '../support/parseJson.js';
+import { MOST_READINGS, problemWith } from './checkReading.js';
 import { storeReadings } from './storeReadings.js';
 
 const ISO_WITH_OFFSET =
@@ -39,8 +41,16 @@ function problemWithSender(sent, meter, siteId) {
   return isBothKinds ? 'it mixes the fields of a read and of an interval' : null;
 }
 
+function readingsIn(body) {
+  const readings = parseJson(body)?.readings;
+  if (!Array.isArray(readings)) throw invalid('Send JSON with a list named "readings".');
+  if (readings.length <= MOST_READINGS) return readings;
+  throw new Refusal(413, 'too_large', `Send at most ${MOST_READINGS} readings a call.`);
+}
+
 /** Stores a gateway's good readings, and says what is wrong with each of the others. */
-export async function ingest(platform, { orgId, siteId }, sentReadings) {
+export async function ingest(platform, { orgId, siteId }, body) {
+  const sentReadings = readingsIn(body);
   const { metersBySerial } = await platform.estates.get(orgId);
   const now = platform.now();
   const instantOf = rememberingParser();

@@ -1,19 +1,19 @@
 import { METER_KINDS } from '#rules/units';
+import { leaveJsonUnparsed } from '../http/jsonBodies.js';
 import * as s from '../http/schemas.js';
-import { notFound, Refusal } from '../support/errors.js';
+import { notFound } from '../support/errors.js';
 import { recordHandRead } from './handRead.js';
-import { ingest } from './ingest.js';
+import { MOST_READINGS } from './checkReading.js';
 import { readingSeries } from './readingSeries.js';
-
-const MOST_READINGS = 100_000;
 
 const ingestRoute = {
   config: { access: 'gateway' },
   bodyLimit: 16 * 1024 * 1024,
+  // The back office parses and checks the body, so the schema only documents it.
+  validatorCompiler: () => () => true,
   schema: {
     summary: "Store readings of the key's site",
     description: `Answers once they are stored durably. At most ${MOST_READINGS} readings and 16 MiB a call.`,
-    // Each reading is checked on its own, so that a bad one does not refuse the rest.
     body: s.object(
       {
         readings: s.arrayOf({
@@ -77,12 +77,10 @@ const handReadRoute = {
   },
 };
 
-export function meteringRoutes(app, platform) {
-  app.post('/ingest', ingestRoute, ({ actor, body: { readings } }) => {
-    if (readings.length > MOST_READINGS) {
-      throw new Refusal(413, 'too_large', `Send at most ${MOST_READINGS} readings a call.`);
-    }
-    return ingest(platform, actor, readings);
+export function meteringRoutes(app, platform, backOffice) {
+  app.register(async (scope) => {
+    leaveJsonUnparsed(scope);
+    scope.post('/ingest', ingestRoute, ({ actor, body }) => backOffice.ingest(actor, body));
   });
 
   app.get('/readings', readingsRoute, ({ actor, query }) => readingSeries(platform, actor, query));

@@ -1,4 +1,5 @@
 // The child process behind standIn.cjs. Its parent steers it over IPC, so the server gains no routes.
+import { openBackOffice } from '../backOffice/backOffice.js';
 import { openPlatform } from '../platform.js';
 import { serve } from '../serve.js';
 import { settingsFrom } from '../settings.js';
@@ -17,7 +18,14 @@ async function start({ now, settings } = {}) {
     { now: () => Date.now() + clockOffset },
   );
   const faults = createFaultSwitch();
-  const server = await serve(platform, { host: '127.0.0.1', port, prepare: faults.attachTo });
+  // Another thread would share neither the database in memory nor the clock.
+  const backOffice = openBackOffice(platform);
+  const server = await serve(platform, {
+    host: '127.0.0.1',
+    port,
+    backOffice,
+    prepare: faults.attachTo,
+  });
   port = Number(new URL(server.address).port);
   controls = {
     ...platformControls(platform),

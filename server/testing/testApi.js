@@ -1,6 +1,7 @@
 import { ensureAccount } from '../accounts/accounts.js';
 import { createGatewayKey } from '../accounts/gatewayKeys.js';
 import { startSession } from '../accounts/sessions.js';
+import { openBackOffice } from '../backOffice/backOffice.js';
 import { applySetup } from '../estate/applySetup.js';
 import { buildServer } from '../http/buildServer.js';
 import { testPlatform } from './testPlatform.js';
@@ -26,7 +27,7 @@ const withRef = (records, ref) => [...records.values()].find((record) => record.
 /** The real server on an empty database, and callers for the organisations that a test sets up. */
 export async function testApi(t, options) {
   const platform = await testPlatform(t, options);
-  const app = await buildServer(platform);
+  const app = await buildServer(platform, { backOffice: openBackOffice(platform) });
   t.after(() => app.close());
 
   async function signIn(account) {

@@ -1,3 +1,4 @@
+import { openBackOffice } from '../../backOffice/backOffice.js';
 import { buildServer } from '../../http/buildServer.js';
 
 // Later than any step that they would get in the way of.
@@ -16,7 +17,7 @@ const turnOf = ({ method, name }) =>
 export async function routeTable(platform) {
   const found = [];
   const prepare = (app) => app.addHook('onRoute', (route) => found.push(route));
-  const app = await buildServer(platform, { prepare });
+  const app = await buildServer(platform, { backOffice: openBackOffice(platform), prepare });
   await app.close();
   return found
     .filter(({ method, url }) => method !== 'HEAD' && url.startsWith('/api/'))
