@@ -27,7 +27,10 @@ class Handle {
 
   constructor(file) {
     this.database = new Database(file);
+    // Measured on bulk ingest: fewer, larger writes, and a checkpoint for every 16 MB of them.
+    this.database.pragma('page_size = 8192');
     this.database.pragma('journal_mode = WAL');
+    this.database.pragma('wal_autocheckpoint = 2000');
     this.database.pragma('synchronous = FULL');
     this.database.pragma('foreign_keys = ON');
     // Otherwise each insert of many rows keeps its undo log in a temporary file.
@@ -82,6 +85,8 @@ class Driver {
     this.writer = new Handle(this.file);
     this.writer.database.pragma('busy_timeout = 0');
     this.reader = this.writer.database.memory ? null : new Handle(this.file);
+    // Every commit empties a reader's cache, so a large one would only hold memory.
+    this.reader?.database.pragma('cache_size = -2000');
   }
 
   async whenUnlocked(text, parameters) {

@@ -1,5 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { chunksOf } from '../support/collections.js';
+import { dayLists } from './dayRanges.js';
 import { unpackSlots } from './slots.js';
 
 const TOTALS = ['meterId', 'day', 'total', 'flags', 'knownSlots', 'opening', 'closing'];
@@ -8,23 +9,23 @@ const ROWS_PER_QUERY = 2000;
 
 /** Calls `visit` with each stored day of the meters, each meter's in day order. */
 export async function forEachDay(db, meters, { firstDay, endDay, withSlots }, visit) {
-  const perQuery = Math.floor(ROWS_PER_QUERY / Math.max(1, endDay - firstDay));
   const ids = meters.map((meter) => meter.id);
+  const stored = db.selectFrom('meterDays').select(withSlots ? [...TOTALS, 'slots'] : TOTALS);
   let isFirst = true;
-  for (const chunk of chunksOf(ids, Math.min(Math.max(perQuery, 1), 500))) {
-    if (!isFirst) await letOthersRun();
-    isFirst = false;
-    const rows = await db
-      .selectFrom('meterDays')
-      .select(withSlots ? [...TOTALS, 'slots'] : TOTALS)
-      .where('meterId', 'in', chunk)
-      .where('day', '>=', firstDay)
-      .where('day', '<', endDay)
-      .orderBy('meterId')
-      .orderBy('day')
-      .execute();
-    for (const row of rows) visit(withSlots ? unpackSlots(row) : row);
+  for (const days of dayLists(firstDay, endDay)) {
+    const onDays = stored.where('day', 'in', days).orderBy('day');
+    for (const chunk of chunksOf(ids, Math.min(Math.floor(ROWS_PER_QUERY / days.length), 500))) {
+      if (!isFirst) await letOthersRun();
+      isFirst = false;
+      const rows = await onDays.where('meterId', 'in', chunk).execute();
+      for (const row of rows) visit(withSlots ? unpackSlots(row) : row);
+    }
   }
+}
+
+export async function deleteDays(trx, meterId, firstDay, endDay) {
+  const ofMeter = trx.deleteFrom('meterDays').where('meterId', '=', meterId);
+  for (const days of dayLists(firstDay, endDay)) await ofMeter.where('day', 'in', days).execute();
 }
 
 async function daysByMeter(db, meters, range) {

@@ -1,6 +1,7 @@
 import { insertRows } from '../db/bulk.js';
 import { recordEvents } from '../events/recordEvents.js';
 import { periodOfDay, shiftPeriod } from '../support/calendar.js';
+import { deleteDays } from './meterDays.js';
 import { hasOverlap, OVERLAP_DEPTH } from './overlaps.js';
 import { rateAtEndOf } from './rates.js';
 import { packSlots } from './slots.js';
@@ -91,11 +92,7 @@ export class MeteringWrites {
 
   async #replaceDays({ id: meterId }, days) {
     if (days.some((row) => row.knownSlots === 0)) {
-      await this.#trx
-        .deleteFrom('meterDays')
-        .where('meterId', '=', meterId)
-        .where((row) => row.between('day', days[0].day, days.at(-1).day))
-        .execute();
+      await deleteDays(this.#trx, meterId, days[0].day, days.at(-1).day + 1);
     }
     for (const row of days) {
       if (row.knownSlots === 0) continue;
@@ -127,8 +124,8 @@ export class MeteringWrites {
     const trx = this.#trx;
     const { pages, days, months, states, events } = this.#rows;
     this.#rows = { pages: [], days: [], months: [], states: [], events: [] };
-    await insertRows(trx, 'readingPages', pages, { replaceOn: ['meterId', 'day'] });
-    await insertRows(trx, 'meterDays', days, { replaceOn: ['meterId', 'day'] });
+    await insertRows(trx, 'readingPages', pages, { replaceOn: ['day', 'meterId'] });
+    await insertRows(trx, 'meterDays', days, { replaceOn: ['day', 'meterId'] });
     await insertRows(trx, 'meterMonths', months, { replaceOn: ['orgId', 'period', 'meterId'] });
     await insertRows(trx, 'meterStates', states, { replaceOn: ['meterId'] });
     await recordEvents(trx, events);

@@ -1,16 +1,17 @@
 import { groupBy } from '../support/collections.js';
+import { dayLists } from './dayRanges.js';
 import { Page } from './page.js';
 
 const DAYS_PER_SEARCH = 16;
 
-const selectPages = (db, meterIds, firstDay, lastDay) =>
-  db
-    .selectFrom('readingPages')
-    .selectAll()
-    .where('meterId', 'in', meterIds)
-    .where('day', '>=', firstDay)
-    .where('day', '<=', lastDay)
-    .execute();
+async function selectPages(db, meterIds, firstDay, lastDay) {
+  const ofMeters = db.selectFrom('readingPages').selectAll().where('meterId', 'in', meterIds);
+  const rows = [];
+  for (const days of dayLists(firstDay, lastDay + 1)) {
+    rows.push(await ofMeters.where('day', 'in', days).execute());
+  }
+  return rows.flat();
+}
 
 /** One meter's pages, read from the database as far as they are needed. */
 export class PageStore {

@@ -1,15 +1,18 @@
+import { dayLists } from './dayRanges.js';
 import { kwOf } from './meterStates.js';
 import { Page, pageDayOf } from './page.js';
 
 /** The powers that a meter sent between two instants, both included, as `{at, kw}` in time order. */
 export async function loadPowerSamples(db, meter, from, to) {
-  const rows = await db
+  const ofMeter = db
     .selectFrom('readingPages')
     .select(['day', 'powers'])
     .where('meterId', '=', meter.id)
-    .where((page) => page.between('day', pageDayOf(from), pageDayOf(to)))
-    .orderBy('day')
-    .execute();
+    .orderBy('day');
+  const rows = [];
+  for (const days of dayLists(pageDayOf(from), pageDayOf(to) + 1)) {
+    rows.push(...(await ofMeter.where('day', 'in', days).execute()));
+  }
   return rows
     .map((row) => new Page(row))
     .flatMap(({ start, powers: { times, values } }) =>

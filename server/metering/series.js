@@ -1,28 +1,18 @@
 import { SLOT } from '../support/calendar.js';
+import { packSeries, unpackSeries } from './seriesBytes.js';
 
-/**
- * One day's received values of one kind, in time order. Times are milliseconds into the UTC day.
- * Stored, little-endian, as every value (float64), then every time (uint32), then for intervals
- * every duration (uint32).
- */
+/** One day's received values of one kind, in time order. Times are milliseconds into the UTC day. */
 export class Series {
   values = [];
   times = [];
 
   constructor(bytes, { hasDurations = false } = {}) {
     this.durations = hasDurations ? [] : null;
-    if (!bytes) return;
-    const count = bytes.length / this.#recordSize;
-    const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-    for (let index = 0; index < count; index += 1) {
-      this.values.push(view.getFloat64(index * 8, true));
-      this.times.push(view.getUint32(count * 8 + index * 4, true));
-      this.durations?.push(view.getUint32(count * 12 + index * 4, true));
-    }
+    if (bytes) unpackSeries(bytes, this.values, this.#columns);
   }
 
-  get #recordSize() {
-    return this.durations ? 16 : 12;
+  get #columns() {
+    return this.durations ? [this.times, this.durations] : [this.times];
   }
 
   get length() {
@@ -30,16 +20,7 @@ export class Series {
   }
 
   toBytes() {
-    const { length: count, values, times, durations } = this;
-    if (count === 0) return null;
-    const bytes = Buffer.allocUnsafe(count * this.#recordSize);
-    const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-    for (let index = 0; index < count; index += 1) {
-      view.setFloat64(index * 8, values[index], true);
-      view.setUint32(count * 8 + index * 4, times[index], true);
-      if (durations) view.setUint32(count * 12 + index * 4, durations[index], true);
-    }
-    return bytes;
+    return packSeries(this.values, this.#columns);
   }
 
   #compare(index, time, duration) {

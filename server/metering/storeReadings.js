@@ -8,8 +8,8 @@ import { PageStore } from './pageStore.js';
 import { receive, timeOf } from './receive.js';
 import { extentOf, Timeline } from './timeline.js';
 
-// Bounds the memory held, and the time for which other requests wait.
-const METER_DAYS_PER_ROUND = 50;
+// Bounds the memory held, and the time for which other work waits.
+const METER_DAYS_PER_ROUND = 400;
 // The dashboard keeps last week's days until a write reaches this far back.
 const PAST_AFTER = 5 * DAY;
 

@@ -1,4 +1,5 @@
 import { stayAt } from '../../estate/loadEstate.js';
+import { dayLists } from '../../metering/dayRanges.js';
 import { daysOfPeriod, DAY, shiftPeriod, SLOT } from '../../support/calendar.js';
 import { indexBy } from '../../support/collections.js';
 
@@ -16,8 +17,7 @@ export async function loadLastMonth(db, estate, meterIds, period) {
     .selectFrom('meterDays')
     .select(({ fn }) => ['meterId', fn.sum('total').as('total'), fn.sum('knownSlots').as('slots')])
     .where('meterId', 'in', meterIds)
-    .where('day', '>=', firstDay)
-    .where('day', '<', endDay)
+    .where('day', 'in', [...dayLists(firstDay, endDay)].flat())
     .groupBy('meterId')
     .execute();
   const lastMonth = new Map();

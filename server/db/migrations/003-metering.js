@@ -11,7 +11,7 @@ export async function up(db, types) {
     .addColumn('registers', types.blob)
     .addColumn('intervals', types.blob)
     .addColumn('powers', types.blob)
-    .addPrimaryKeyConstraint('readingPages_key', ['meterId', 'day'])
+    .addPrimaryKeyConstraint('readingPages_key', ['day', 'meterId'])
     .execute();
 
   // Use in 15-minute slots: a row for each meter and site-local day.
@@ -23,7 +23,7 @@ export async function up(db, types) {
     .addColumn('opening', 'double precision')
     .addColumn('closing', 'double precision')
     .addColumn('slots', types.blob, required)
-    .addPrimaryKeyConstraint('meterDays_key', ['meterId', 'day'])
+    .addPrimaryKeyConstraint('meterDays_key', ['day', 'meterId'])
     .execute();
 
   await createMeterTable(db, 'meterMonths')
