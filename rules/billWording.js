@@ -58,7 +58,7 @@ export function stayReads(stay) {
 }
 
 /** Sentences on what was not measured directly. */
-export function stayCaveats({ estimated, missingHours, reset, unit }) {
+export function stayCaveats({ estimated, missingHours, reset, wrappedAt, unit }) {
   const hours = Math.ceil(missingHours);
   const missing = hours < 48 ? countOf(hours, 'hour') : countOf(Math.round(hours / 24), 'day');
   return [
@@ -66,6 +66,7 @@ export function stayCaveats({ estimated, missingHours, reset, unit }) {
       `${formatQuantity(estimated, unit, 3)} of this is estimated, by spreading use evenly between two reads.`,
     hours > 0 && `There are no readings for ${missing}. No use is charged for that time.`,
     reset && 'The meter’s count restarted, so use is not closing read less opening read.',
+    wrappedAt && `The meter’s count reached ${formatNumber(wrappedAt, 3)} and went on from zero.`,
   ].filter(Boolean);
 }
 

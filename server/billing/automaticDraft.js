@@ -1,7 +1,10 @@
 import { DAY, periodOfDay, shiftPeriod } from '../support/calendar.js';
-import { hasEnded } from './drafting/inputs.js';
+import { addAdjustments } from './drafting/adjustments.js';
+import { hasEnded, loadApprovedBefore } from './drafting/inputs.js';
+import { Sheets } from './drafting/sheets.js';
 import { draftRun } from './drafts.js';
-import { isLetWithin } from './pricing/spans.js';
+import { isLetWithin, monthsOf } from './pricing/spans.js';
+import { findRunOfPeriod } from './runs.js';
 
 function lastEndedPeriod(estate, now) {
   // No zone is a whole day ahead of UTC.
@@ -10,11 +13,19 @@ function lastEndedPeriod(estate, now) {
   return period;
 }
 
-const hasSomeoneToBill = (estate, period) =>
-  [...estate.sites.values()].some((site) => {
-    const { from, to } = site.calendar.spanOfPeriod(period);
-    return site.meters.some((meter) => isLetWithin(meter, { from, to }));
-  });
+function hasStays(estate, period) {
+  const monthAt = monthsOf(period);
+  return [...estate.meters.values()].some((meter) => isLetWithin(meter, monthAt(meter.site)));
+}
+
+async function owesAdjustments(platform, orgId, period) {
+  const { db } = platform;
+  const approved = await loadApprovedBefore(db, orgId, period);
+  const estate = await platform.estates.get(orgId);
+  const sheets = new Sheets(estate, period);
+  await addAdjustments({ db, estate, now: platform.now() }, approved, sheets);
+  return !sheets.isEmpty;
+}
 
 // A preview can never be approved. Any other draft may be under review, so it is left alone.
 const isPreview = (run) => run.status === 'draft' && !JSON.parse(run.inputs).monthEnded;
@@ -22,7 +33,11 @@ const isPreview = (run) => run.status === 'draft' && !JSON.parse(run.inputs).mon
 async function draftLastMonthOf(platform, orgId) {
   const estate = await platform.estates.get(orgId);
   const period = lastEndedPeriod(estate, platform.now());
-  if (hasSomeoneToBill(estate, period)) await draftRun(platform, { orgId }, period, isPreview);
+  const isWanted =
+    (await findRunOfPeriod(platform.db, orgId, period)) ||
+    hasStays(estate, period) ||
+    (await owesAdjustments(platform, orgId, period));
+  if (isWanted) await draftRun(platform, { orgId }, period, isPreview);
 }
 
 /** Makes each organisation's draft once its month has ended at every site. */

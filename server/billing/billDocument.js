@@ -23,7 +23,7 @@ const LINE = record([
 const STAY = record([
   ...['meterId', 'serial', 'name', 'kind', 'unit', 'direction', 'siteName', 'place'],
   ...['from', 'to', 'firstDay', 'lastDay', 'days'],
-  ...['multiplier', 'opening', 'closing', 'swaps', 'reset'],
+  ...['multiplier', 'opening', 'closing', 'swaps', 'reset', 'wrappedAt'],
   ...['used', 'estimated', 'missingHours', 'daily', 'estimatedDays'],
 ]);
 

@@ -121,6 +121,7 @@ const stay = object({
   closing: maybeNumber,
   swaps: arrayOf(object({ at: timestamp, closing: number, opening: number })),
   reset: boolean,
+  wrappedAt: { ...maybeNumber, description: 'Where the register went on from zero, if it did' },
   used: number,
   estimated: number,
   missingHours: number,

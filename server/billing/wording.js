@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { formatDay } from '#rules/formatDates';
 import { countOf, formatMoney, formatNumber, formatQuantity } from '#rules/formatNumbers';
 import { dateOfDay } from '../support/calendar.js';
@@ -17,6 +18,8 @@ export const nameOfMeter = ({ name, serial }) => (name === serial ? serial : `${
 
 export const figure = (value) => formatNumber(value, 3);
 export const measure = (value, unit) => formatQuantity(value, unit, 3);
+
+export const percentOf = (rate) => `${new Big(rate).times(100).toFixed()}%`;
 
 /** A count that may have a fraction: "2.5 days". */
 export const lengthIn = (count, unit) => `${figure(count)} ${unit}${count === 1 ? '' : 's'}`;

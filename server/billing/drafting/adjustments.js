@@ -2,10 +2,9 @@ import { formatPeriod } from '#rules/formatDates';
 import { groupBy } from '../../support/collections.js';
 import { repricedStayChecks } from '../checks/stayChecks.js';
 import { lumpSumLine } from '../pricing/lines.js';
-import { figure, measure, nameOfMeter } from '../wording.js';
-import { addClaims, claimKey, claimOfEntry, claimsOfStay } from './claims.js';
+import { figure, measure, nameOfMeter, percentOf } from '../wording.js';
+import { claimOfEntry, claimsOfStay, differencesByRate, useIn } from './claims.js';
 import { loadWrittenSince } from './inputs.js';
-import { loadLastMonth } from './lookBack.js';
 import { measureMonth } from './measureMonth.js';
 import { metersWithChangedTerms } from './terms.js';
 
@@ -45,11 +44,10 @@ const loadBilled = (db, orgId, period, meterIds) =>
     .where('meterId', 'in', meterIds)
     .execute();
 
-function whatChanged(claim, billed, { unit }) {
-  const before = (billed?.thousandthsUsed ?? 0) / 1000;
-  const now = before + claim.thousandthsUsed / 1000;
-  if (!billed) return `${measure(now, unit)}, not billed before`;
-  if (claim.thousandthsUsed === 0) return `The same ${measure(now, unit)}, priced again`;
+function whatChanged(owed, billed, { unit }) {
+  const [now, before] = [useIn(owed), useIn(billed)];
+  if (billed.length === 0) return `${measure(now, unit)}, not billed before`;
+  if (now === before) return `The same ${measure(now, unit)}, priced again`;
   return `${measure(now, unit)}, where ${figure(before)} had been billed`;
 }
 
@@ -63,36 +61,41 @@ const adjustmentLine = (claim, subject, note) =>
     note,
   });
 
-async function reprice(db, estate, period, meters, sheets) {
-  for await (const batch of measureMonth(db, meters, period)) {
-    const ids = batch.map(({ meter }) => meter.id);
-    const billed = addClaims(new Map(), await loadBilled(db, estate.organisation.id, period, ids));
-    const stays = batch.flatMap((each) => each.stays);
-    const owed = addClaims(
-      new Map(),
-      stays.flatMap((stay) => claimsOfStay(stay, period)),
-    );
-    const differences = [...addClaims(owed, billed.values(), -1).values()].filter(
-      (claim) => claim.cents !== 0,
-    );
-    for (const claim of differences) {
-      const meter = estate.meters.get(claim.meterId);
-      const note = whatChanged(claim, billed.get(claimKey(claim)), meter);
-      sheets.of(claim.tenantId).adjust(claim, adjustmentLine(claim, nameOfMeter(meter), note));
-    }
+/** One tenant's month on one meter: their `stays` as priced now, against the claims `billed`. */
+function settle(sheets, { tenantId, meter, period, stays, billed }) {
+  const owed = stays.flatMap((stay) => claimsOfStay(stay, period));
+  const differences = differencesByRate(owed, billed);
+  for (const claim of differences) {
+    const taxed = differences.length > 1 ? `. Taxed at ${percentOf(claim.taxRate)}` : '';
+    const note = whatChanged(owed, billed, meter) + taxed;
+    sheets.of(tenantId).adjust(claim, adjustmentLine(claim, nameOfMeter(meter), note));
+  }
 
-    const adjusted = new Set(differences.map(({ tenantId, meterId }) => `${tenantId} ${meterId}`));
-    const lastMonths = await loadLastMonth(db, estate, ids, period);
-    for (const stay of stays) {
-      const checks = repricedStayChecks(stay, {
-        isAdjusted: adjusted.has(`${stay.tenant.id} ${stay.meter.id}`),
-        lastMonth: lastMonths.get(stay.meter.id),
-      });
-      if (checks.length === 0) continue;
-      const sheet = sheets.of(stay.tenant.id);
-      sheet.checks.push(...checks.map((check) => inMonth(check, period)));
-      // If this bill is held too, its claim has the next draft look at the meter again.
-      sheet.claims.push({ ...claimsOfStay(stay, period)[0], cents: 0, thousandthsUsed: 0 });
+  const standing = { isAdjusted: differences.length > 0, wasBilled: billed.length > 0 };
+  const checks = stays.flatMap((stay) => repricedStayChecks(stay, standing));
+  if (checks.length === 0) return;
+  const sheet = sheets.of(tenantId);
+  sheet.checks.push(...checks.map((check) => inMonth(check, period)));
+  // If this bill is held too, its claim has the next draft look at the meter again.
+  if (!standing.isAdjusted) sheet.claims.push({ ...owed[0], cents: 0, thousandthsUsed: 0 });
+}
+
+async function reprice(job, period, meters, sheets) {
+  const { db, estate } = job;
+  for await (const batch of measureMonth(job, meters, period)) {
+    const ids = batch.map(({ meter }) => meter.id);
+    const claims = await loadBilled(db, estate.organisation.id, period, ids);
+    const claimsByMeter = groupBy(claims, (claim) => claim.meterId);
+    for (const { meter, stays } of batch) {
+      const staysOf = groupBy(stays, (stay) => stay.tenant.id);
+      const billedTo = groupBy(claimsByMeter.get(meter.id) ?? [], (claim) => claim.tenantId);
+      for (const tenantId of new Set([...staysOf.keys(), ...billedTo.keys()])) {
+        const account = {
+          stays: staysOf.get(tenantId) ?? [],
+          billed: billedTo.get(tenantId) ?? [],
+        };
+        settle(sheets, { tenantId, meter, period, ...account });
+      }
     }
   }
 }
@@ -103,7 +106,8 @@ const inMonth = (check, period) => ({
 });
 
 /** Adds to the tenants' sheets whatever the `approved` months now owe beyond what was billed. */
-export async function addAdjustments(db, estate, approved, sheets) {
+export async function addAdjustments(job, approved, sheets) {
+  const { db, estate } = job;
   if (approved.length === 0) return;
   const carried = await db
     .selectFrom('claims')
@@ -124,7 +128,7 @@ export async function addAdjustments(db, estate, approved, sheets) {
   for (const [period, ids] of await metersToReprice(db, estate, approved, carried)) {
     // A meter newer than this copy of the estate has no stays in it either.
     const meters = [...ids].sort().flatMap((id) => estate.meters.get(id) ?? []);
-    await reprice(db, estate, period, meters, sheets);
+    await reprice(job, period, meters, sheets);
   }
   for (const entry of carried.filter((row) => row.id)) {
     const claim = claimOfEntry(entry, entry.period);

@@ -21,11 +21,6 @@ async function afterJanuary(options) {
   return { ...site, january: await site.close('2024-01') };
 }
 
-const totalsOf = async (site, run) =>
-  Object.fromEntries(
-    (await site.billsOf(run)).map((bill) => [bill.tenantName.slice(-3), bill.total]),
-  );
-
 test('late use leaves January at 25.00 and is 2.00 once on the next bill', async () => {
   const site = await afterJanuary();
   await site.daily('E-1', '2024-01-21', [8]);
@@ -86,7 +81,7 @@ for (const [name, [change, totals]] of Object.entries(CHANGES)) {
     const site = await afterJanuary();
     await site.close('2024-02');
     await site.change(change);
-    assert.deepEqual(await totalsOf(site, await site.close('2024-03')), totals);
+    assert.deepEqual(await site.totalsOf(await site.close('2024-03')), totals);
     const april = await site.billsOf(await site.close('2024-04'));
     assert.deepEqual(
       april.flatMap((bill) => bill.lines).filter((line) => line.kind === 'adjustment'),
@@ -201,5 +196,5 @@ test('unchanged history is not read again, whatever changes after it', async () 
     meters: [meter('E-1', [stay('ann', '2024-01-01', '2024-02-14'), stay('bob', '2024-02-15')])],
   });
   await site.daily('E-1', '2024-02-20', [10]);
-  assert.deepEqual(await totalsOf(site, await site.draft('2024-02')), { ann: 0, bob: 5 });
+  assert.deepEqual(await site.totalsOf(await site.draft('2024-02')), { ann: 0, bob: 5 });
 });

@@ -7,9 +7,8 @@ import { digest } from '../digest.js';
 import { totalOfDays } from '../pricing/spans.js';
 import { addAdjustments } from './adjustments.js';
 import { composeBills } from './composeBills.js';
-import { coverageOf, describeStay } from './describeStay.js';
+import { describeStay } from './describeStay.js';
 import { hasEnded, lastIssuedOf, loadApprovedBefore, loadReadingsRevisions } from './inputs.js';
-import { loadFalls, loadLastMonth } from './lookBack.js';
 import { measureMonth } from './measureMonth.js';
 import { Sheets } from './sheets.js';
 import { termsThrough } from './terms.js';
@@ -19,14 +18,11 @@ import { termsThrough } from './terms.js';
  * so that little more than the text to be stored outlives a batch of meters.
  */
 async function billMonth(job, sheets) {
-  const { db, estate, period, now } = job;
-  const falls = await loadFalls(db, estate.organisation.id);
+  const { estate, period } = job;
   const totals = new Map();
   const meterChecks = [];
   const bills = new Map();
-  for await (const batch of measureMonth(db, [...estate.meters.values()], period)) {
-    const ids = batch.map(({ meter }) => meter.id);
-    const lastMonths = await loadLastMonth(db, estate, ids, period);
+  for await (const batch of measureMonth(job, [...estate.meters.values()], period)) {
     const tenantIds = [];
     for (const { meter, spans, stays } of batch) {
       if (spans.some((span) => span.days.length > 0)) {
@@ -38,14 +34,8 @@ async function billMonth(job, sheets) {
       meterChecks.push(...vacantUseChecks(meter, spans));
       for (const stay of stays) {
         const sheet = sheets.of(stay.tenant.id);
-        const coverage = coverageOf(stay, now);
-        const facts = {
-          coverage,
-          fellAt: falls.get(meter.id),
-          lastMonth: lastMonths.get(meter.id),
-        };
-        sheet.addStay(stay, describeStay(stay, coverage), period);
-        sheet.checks.push(...stayChecks(stay, facts));
+        sheet.addStay(stay, describeStay(stay), period);
+        sheet.checks.push(...stayChecks(stay));
         tenantIds.push(stay.tenant.id);
       }
     }
@@ -98,10 +88,10 @@ export async function calculateDraft(platform, { id: runId, orgId, period }) {
   const lastIssued = lastIssuedOf(approved);
   const monthEnded = hasEnded(estate, period, now);
 
-  const sheets = new Sheets(estate, period);
-  await addAdjustments(db, estate, approved, sheets);
-  for (const entry of entries) sheets.of(entry.tenantId).addEntry(entry, period);
   const job = { db, estate, period, now, lastIssued, existingBills };
+  const sheets = new Sheets(estate, period);
+  await addAdjustments(job, approved, sheets);
+  for (const entry of entries) sheets.of(entry.tenantId).addEntry(entry, period);
   const { bills, meterChecks } = await billMonth(job, sheets);
 
   const claims = bills.flatMap((bill) => bill.claims);

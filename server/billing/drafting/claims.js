@@ -1,20 +1,28 @@
+import { groupBy } from '../../support/collections.js';
 import { lumpSumLine, sumOfLines, toCents } from '../pricing/lines.js';
 
 // A claim is what a run charges a tenant, before tax, for one meter (or one credit or charge) in
 // one month at one tax rate. It names no stay, so it outlives any change to the stays.
 
-export const claimKey = ({ tenantId, meterId, taxRate }) => `${tenantId} ${meterId} ${taxRate}`;
+const sumBy = (claims, key) => claims.reduce((sum, claim) => sum + claim[key], 0);
 
-/** Adds up the claims that share a key; `sign` -1 takes them away. */
-export function addClaims(totals, claims, sign = 1) {
-  for (const claim of claims) {
-    const key = claimKey(claim);
-    if (!totals.has(key)) totals.set(key, { ...claim, cents: 0, thousandthsUsed: 0 });
-    totals.get(key).cents += sign * claim.cents;
-    totals.get(key).thousandthsUsed += sign * claim.thousandthsUsed;
-  }
-  return totals;
+/** What is `owed` beyond what was `billed`, for one tenant, meter and month: a claim for each rate. */
+export function differencesByRate(owed, billed) {
+  const reversed = billed.map((claim) => ({
+    ...claim,
+    cents: -claim.cents,
+    thousandthsUsed: -claim.thousandthsUsed,
+  }));
+  return [...groupBy(owed.concat(reversed), (claim) => claim.taxRate).values()]
+    .map((claims) => ({
+      ...claims[0],
+      cents: sumBy(claims, 'cents'),
+      thousandthsUsed: sumBy(claims, 'thousandthsUsed'),
+    }))
+    .filter((claim) => claim.cents !== 0);
 }
+
+export const useIn = (claims) => sumBy(claims, 'thousandthsUsed') / 1000;
 
 export const claimsOfStay = ({ tenant, meter, spans }, period) =>
   spans.map(({ version, used, lines }) => ({

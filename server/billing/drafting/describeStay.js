@@ -1,33 +1,8 @@
 import { roundTo } from '#rules/money';
 import { MICRO } from '../../metering/amounts.js';
 import { ESTIMATED, RESET } from '../../metering/slots.js';
-import { dateOfDay, HOUR, SLOT } from '../../support/calendar.js';
-import { measured } from '../pricing/spans.js';
-
-const SLOTS_AN_HOUR = HOUR / SLOT;
-
-/** How much of a stay's time up to `now` has readings, and how much of that is estimated. */
-export function coverageOf({ from, to, days }, now) {
-  let known = 0;
-  let estimatedSlots = 0;
-  let estimatedMicro = 0;
-  for (const { knownSlots, flags, values, slotFlags } of days) {
-    known += knownSlots;
-    if (!(flags & ESTIMATED)) continue;
-    for (let slot = 0; slot < values.length; slot += 1) {
-      if (!(slotFlags[slot] & ESTIMATED)) continue;
-      estimatedSlots += 1;
-      estimatedMicro += values[slot];
-    }
-  }
-  const due = Math.max(0, Math.floor((Math.min(to, now) - from) / SLOT));
-  return {
-    knownHours: known / SLOTS_AN_HOUR,
-    missingHours: Math.max(0, due - known) / SLOTS_AN_HOUR,
-    estimatedHours: estimatedSlots / SLOTS_AN_HOUR,
-    estimatedMicro,
-  };
-}
+import { dateOfDay } from '../../support/calendar.js';
+import { measured, totalOfDays } from '../pricing/spans.js';
 
 // Only for the chart, so it can skip decimal arithmetic.
 function dailyUse({ meter, days }, firstDay, lastDay) {
@@ -48,11 +23,26 @@ const sumOf = (spans, key, decimals) =>
         decimals,
       );
 
+/** What the meter's dial showed, and whatever keeps use from being its end less its start. */
+function readsOf({ meter, from, to, days }) {
+  const opening = days.find((day) => day.opening !== null)?.opening ?? null;
+  const closing = days.findLast((day) => day.closing !== null)?.closing ?? null;
+  // A swap at either end of the stay is already its opening or closing read.
+  const swaps = meter.swaps.filter(({ at }) => from < at && at < to);
+  const reset = days.some((day) => day.flags & RESET);
+  const advance = swaps.reduce((sum, swap) => sum + swap.closing - swap.opening, closing - opening);
+  const mayWrap = meter.wrapsAt && opening !== null && !reset;
+  const hasWrapped = mayWrap && totalOfDays(days) / MICRO - advance > meter.wrapsAt / 2;
+  return { opening, closing, swaps, reset, wrappedAt: hasWrapped ? meter.wrapsAt : null };
+}
+
 /** A priced stay as the bill shows it. */
-export function describeStay(stay, coverage) {
-  const { meter, from, to, days, spans } = stay;
+export function describeStay(stay) {
+  const { meter, from, to, spans, coverage } = stay;
   const { calendar } = meter.site;
   const [firstDay, lastDay] = [calendar.dayOf(from), calendar.dayOf(to - 1)];
+  const { opening, closing, swaps, reset, wrappedAt } = readsOf(stay);
+  const { daily, estimatedDays } = dailyUse(stay, firstDay, lastDay);
   return {
     meterId: meter.id,
     serial: meter.serial,
@@ -68,15 +58,19 @@ export function describeStay(stay, coverage) {
     lastDay: dateOfDay(lastDay),
     days: sumOf(spans, 'dayCount', 4),
     multiplier: meter.multiplier,
-    opening: days.find((day) => day.opening !== null)?.opening ?? null,
-    closing: days.findLast((day) => day.closing !== null)?.closing ?? null,
-    swaps: meter.swaps
-      .filter(({ at }) => from <= at && at < to)
-      .map(({ at, closing, opening }) => ({ at: calendar.isoAt(at), closing, opening })),
-    reset: days.some((day) => day.flags & RESET),
+    opening,
+    closing,
+    swaps: swaps.map((swap) => ({
+      at: calendar.isoAt(swap.at),
+      closing: swap.closing,
+      opening: swap.opening,
+    })),
+    reset,
+    wrappedAt,
     used: sumOf(spans, 'used', 3),
     estimated: coverage.estimatedMicro && measured(meter, coverage.estimatedMicro),
     missingHours: coverage.missingHours,
-    ...dailyUse(stay, firstDay, lastDay),
+    daily,
+    estimatedDays,
   };
 }

@@ -3,21 +3,39 @@ import { loadUseWithin } from '../../metering/useWithin.js';
 import { chunksOf } from '../../support/collections.js';
 import { priceMeter } from '../pricing/priceMeter.js';
 import { monthsOf, spansOfMonth } from '../pricing/spans.js';
+import { coverageOf } from './coverage.js';
+import { loadFalls, loadLastMonth } from './lookBack.js';
 
 // Few enough that other requests wait only milliseconds, and that slots never pile up in memory.
 const METERS_AT_ONCE = 50;
 
-/** Yields batches of `{meter, spans, stays}`: each meter's month, measured and priced. */
-export async function* measureMonth(db, meters, period) {
+/**
+ * Yields batches of `{meter, spans, stays}`: each meter's month, measured and priced. A stay also
+ * has what its checks need: its `coverage`, and its meter's `fellAt` and `lastMonth`.
+ */
+export async function* measureMonth({ db, estate, now }, meters, period) {
+  if (meters.length === 0) return;
   const monthAt = monthsOf(period);
+  const falls = await loadFalls(db, estate.organisation.id);
   for (const batch of chunksOf(meters, METERS_AT_ONCE)) {
     const cut = batch.map((meter) => spansOfMonth(meter, monthAt(meter.site)));
     const allSpans = cut.flat();
     const days = await loadUseWithin(db, allSpans);
     allSpans.forEach((span, index) => (span.days = days[index]));
+    const lastMonths = await loadLastMonth(
+      db,
+      estate,
+      batch.map((meter) => meter.id),
+      period,
+    );
     yield batch.map((meter, index) => {
-      const spans = cut[index];
-      return { meter, spans, stays: priceMeter(spans, monthAt(meter.site)) };
+      const stays = priceMeter(cut[index], monthAt(meter.site));
+      for (const stay of stays) {
+        stay.coverage = coverageOf(stay, now);
+        stay.fellAt = falls.get(meter.id);
+        stay.lastMonth = lastMonths.get(meter.id);
+      }
+      return { meter, spans: cut[index], stays };
     });
     await letOthersRun();
   }

@@ -51,6 +51,10 @@ export class Sheets {
     this.monthAt = monthsOf(period);
   }
 
+  get isEmpty() {
+    return this.#open.size === 0;
+  }
+
   of(tenantId) {
     if (!this.#open.has(tenantId)) {
       const tenant = this.tenants.get(tenantId);

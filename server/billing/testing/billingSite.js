@@ -80,6 +80,10 @@ function operatorSteps(operator) {
     billsOf,
     reload: async (run) => ok(await operator.get(`/billing-runs/${run.id}`)),
     close: async (period) => publish(await draft(period)),
+    totalsOf: async (run) =>
+      Object.fromEntries(
+        (await billsOf(run)).map((bill) => [bill.tenantName.slice(-3), bill.total]),
+      ),
     async billOf(run, tenant = 'ann') {
       const [bill] = await billsOf(run, `search=tenant ${tenant}`);
       return bill && ok(await operator.get(`/bills/${bill.id}`));
@@ -112,6 +116,7 @@ export async function billingSite(options = {}) {
     meters: options.meters ?? [meter('E-1', [stay('ann')])],
   });
   const operator = await org.operator();
+  const senderAt = async (site) => readingsSender(await org.gateway(site), calendarOf(timeZone));
   return {
     api,
     org,
@@ -119,7 +124,8 @@ export async function billingSite(options = {}) {
     platform: api.platform,
     change: (document) =>
       api.setUp({ ...document, organisation: { ref, ...document.organisation } }),
-    ...readingsSender(await org.gateway('north'), calendarOf(timeZone)),
+    senderAt,
+    ...(await senderAt('north')),
     ...operatorSteps(operator),
   };
 }
