@@ -6,6 +6,7 @@ import { formatChange, formatMoney, formatPrice, formatQuantity } from './format
 test('money has two decimals, a price keeps its own, and zero has no sign', () => {
   assert.equal(formatMoney(5220.23, 'GBP'), '£5,220.23');
   assert.equal(formatMoney(-35, 'EUR'), '-€35.00');
+  assert.equal(formatPrice(0.0002941667, 'GBP'), '£0.0002941667');
   assert.equal(formatMoney(-0.001, 'GBP'), '£0.00');
   assert.equal(formatPrice(0.06425, 'GBP'), '£0.06425');
 });

@@ -1,3 +1,5 @@
+import Big from 'big.js';
+
 // Only plain `format` with digit options: Hermes on iOS lacks formatToParts, compact notation and
 // signDisplay, and its unit style converts litres to gallons.
 const UNKNOWN = '–';
@@ -20,7 +22,10 @@ export const formatNumber = (value, maxDecimals = 1) => format(value, 0, maxDeci
 export const formatMoney = (amount, currency) => format(amount, 2, 2, currency);
 
 /** A unit price keeps its decimals, so that a reader can check quantity × price. */
-export const formatPrice = (price, currency) => format(price, 2, 8, currency);
+export function formatPrice(price, currency) {
+  const decimals = price == null ? 0 : (new Big(price).toFixed().split('.')[1]?.length ?? 0);
+  return format(price, 2, Math.min(Math.max(decimals, 2), 20), currency);
+}
 
 export const formatUnit = (unit) => unit.replace('m3', 'm³');
 

@@ -30,13 +30,14 @@ const notesOf = (bill) =>
   bill.lines.filter(({ kind }) => kind === 'adjustment').map(({ note, amount }) => [note, amount]);
 
 test('four stays share a month in which the clocks and the tariff change', async (t) => {
-  const berth = (handover) =>
-    meter('E-1', [
-      stay('ann', '2024-10-01', '2024-10-20'),
-      stay('bob', '2024-10-21', handover),
-      stay('cat', handover, '2024-10-29T12:00'),
-      stay('ann', '2024-10-31', '2024-10-31'),
-    ]);
+  // The second 01:30 of a 25-hour day.
+  const handover = '2024-10-27T01:30Z';
+  const occupancy = [
+    stay('ann', '2024-10-01', '2024-10-20'),
+    stay('bob', '2024-10-21', handover),
+    stay('cat', handover, '2024-10-29T12:00'),
+    stay('ann', '2024-10-31', '2024-10-31'),
+  ];
   const site = await billingSite({
     api: await testApi(t, { now: '2024-12-02T00:00Z' }),
     timeZone: 'Europe/London',
@@ -46,8 +47,7 @@ test('four stays share a month in which the clocks and the tariff change', async
         version([nightAndDay(0.2, 0.4), demand, fixed(62)], { from: '2024-10-27', taxRate: 0.2 }),
       ),
     ],
-    // The second 01:30 of a 25-hour day.
-    meters: [berth('2024-10-27T01:30Z')],
+    meters: [meter('E-1', occupancy)],
   });
   await site.intervals('E-1', '2024-09-30T23:00Z', 60, Array(745).fill(1));
   const october = await site.close('2024-10');
@@ -66,7 +66,9 @@ test('four stays share a month in which the clocks and the tariff change', async
   assert.match(october.checks[0].message, /measured 36 kWh while vacant \(29 Oct to 30 Oct\)/);
 
   // It was the first 01:30: an hour of night, and 0.04 of a day, pass from bob to cat.
-  await site.change({ meters: [berth('2024-10-27T00:30Z')] });
+  const [, bobs, cats] = (await site.org.meter('E-1')).stays;
+  ok(await site.operator.put(`/stays/${bobs.id}`, { to: '2024-10-27T00:30Z' }));
+  ok(await site.operator.put(`/stays/${cats.id}`, { from: '2024-10-27T00:30Z' }));
   const november = await site.close('2024-11');
   assert.deepEqual(await site.totalsOf(november), { bob: -0.35, cat: 0.36 });
   assert.deepEqual(notesOf(await site.billOf(november, 'bob')), [
