@@ -1,7 +1,7 @@
 import { liveUnit, unitFamily } from '#rules/units';
 import { listEvents } from '../events/listEvents.js';
 import { MICRO } from '../metering/amounts.js';
-import { scaleTo } from '../metering/combinedDays.js';
+import { scaleTo } from '../metering/subMeters.js';
 import { loadDays } from '../metering/meterDays.js';
 import { loadPowerSamples } from '../metering/powerSamples.js';
 import { ESTIMATED, KNOWN, PARTIAL } from '../metering/slots.js';

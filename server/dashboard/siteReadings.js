@@ -1,5 +1,6 @@
 import { loadOpenAlarms } from '../alarms/openAlarms.js';
 import { unpackSlots } from '../metering/slots.js';
+import { metersBelow } from '../metering/subMeters.js';
 import { isConsumption } from '../metering/totals.js';
 import { groupBy } from '../support/collections.js';
 import { changedMetersQuery, slotsKey } from './changedMeters.js';
@@ -13,6 +14,7 @@ export class SiteReadings {
   /** By site-local day: each meter's stored `rows`, and the `uses` and `load` that follow. */
   days = new Map();
   #db;
+  #below;
   #everyDay;
   #recentDays;
   #readingsRevision = -1;
@@ -23,6 +25,7 @@ export class SiteReadings {
     this.#db = db;
     this.site = site;
     this.counted = site.meters.filter(isConsumption);
+    this.#below = metersBelow(this.counted);
     for (const day of days) this.days.set(day, { rows: new Map() });
     const reader = (wanted) => ({ days: wanted, since: changedMetersQuery(db, site.id, wanted) });
     this.#everyDay = reader([...this.days.keys()]);
@@ -58,7 +61,7 @@ export class SiteReadings {
     for (const day of reader.days) {
       const { rows } = this.days.get(day);
       takeSlots(rows, changed, slotsKey(day));
-      const fresh = ownUseOf(this.counted, rows);
+      const fresh = ownUseOf(this.#below, rows, this.site.calendar.slotsIn(day));
       const load = loadOf(this.site, day, fresh, this.counted);
       this.days.set(day, { rows, uses: fresh, load });
     }

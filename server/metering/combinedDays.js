@@ -1,34 +1,7 @@
-import { convertUnit } from '#rules/units';
 import { groupBy } from '../support/collections.js';
 import { forEachDay, loadDays } from './meterDays.js';
-import { dayFromSlots, KNOWN, PARTIAL } from './slots.js';
-import { upstreamOf } from './totals.js';
-
-/** What takes a meter's stored amounts to millionths of `unit`. */
-export const scaleTo = (unit, meter) => convertUnit(meter.multiplier, meter.unit, unit);
-
-/** A meter's day in `unit`, with what its sub-meters measured wherever it has nothing itself. */
-function filledDay(meter, day, { unit, below, rowOf }) {
-  const count = meter.site.calendar.slotsIn(day);
-  const values = new Float64Array(count);
-  const flags = new Uint8Array(count);
-  for (const child of below.get(meter) ?? []) {
-    const filled = filledDay(child, day, { unit, below, rowOf });
-    for (let slot = 0; slot < count; slot += 1) {
-      values[slot] += filled.values[slot];
-      flags[slot] |= filled.slotFlags[slot];
-    }
-  }
-  const own = rowOf(meter, day);
-  const scale = scaleTo(unit, meter);
-  for (let slot = 0; own && slot < count; slot += 1) {
-    if (!(own.slotFlags[slot] & KNOWN)) continue;
-    const value = own.values[slot] * scale;
-    values[slot] = own.slotFlags[slot] & PARTIAL ? Math.max(value, values[slot]) : value;
-    flags[slot] = own.slotFlags[slot];
-  }
-  return dayFromSlots(day, values, flags);
-}
+import { dayFromSlots, PARTIAL } from './slots.js';
+import { metersBelow, scaleTo, useBehind } from './subMeters.js';
 
 const familyOf = (meter, below) => [
   meter,
@@ -41,10 +14,13 @@ async function fillFromSubMeters(db, root, days, { unit, below }, visit) {
   const family = familyOf(root, below);
   for (const group of groupBy(days, (day) => Math.floor(day / DAYS_FILLED_AT_ONCE)).values()) {
     const rows = await loadDays(db, family, group[0], group.at(-1) + 1);
-    const rowOf = (meter, day) => rows.get(meter.id).find((row) => row.day === day);
     const known = new Set([...rows.values()].flat().map((row) => row.day));
     for (const day of group) {
-      if (known.has(day)) visit(filledDay(root, day, { unit, below, rowOf }), 1);
+      if (!known.has(day)) continue;
+      const rowOf = (meter) => rows.get(meter.id).find((row) => row.day === day);
+      const slots = root.site.calendar.slotsIn(day);
+      const { values, slotFlags } = useBehind(root, { slots, unit, below, rowOf });
+      visit(dayFromSlots(day, values, slotFlags), 1);
     }
   }
 }
@@ -54,8 +30,7 @@ async function fillFromSubMeters(db, root, days, { unit, below }, visit) {
  * `unit`. A sub-meter counts only while nothing upstream of it has readings.
  */
 export async function forEachCombinedDay(db, meters, { unit, ...range }, visit) {
-  const included = new Set(meters);
-  const below = groupBy(meters, (meter) => upstreamOf(meter, (each) => included.has(each)));
+  const below = metersBelow(meters);
   const roots = new Map(
     (below.get(null) ?? []).map((meter) => [
       meter.id,
