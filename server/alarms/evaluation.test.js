@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE } from '../support/calendar.js';
-import { meterAt, watchedMarina } from '../testing/watchedMarina.js';
+import { meterAt } from '../testing/harbour.js';
+import { watchedMarina } from '../testing/watchedMarina.js';
 import { createEvaluator } from './jobs.js';
 
 /** A reading a minute, the last one now. */

@@ -6,7 +6,7 @@ import { newAlarm } from './alarmChanges.js';
 import { outageNotice, silenceMessage } from './wording.js';
 
 // A meter that is only a moment late is not worth a notice.
-export const SETTLE_MS = 4000;
+const SETTLE_MS = 4000;
 // Meters that fell silent this close together are one incident.
 const TOGETHER_MS = 2 * MINUTE;
 

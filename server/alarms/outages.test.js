@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { storeReadings } from '../metering/storeReadings.js';
 import { MINUTE } from '../support/calendar.js';
-import { meterAt, watchedMarina } from '../testing/watchedMarina.js';
+import { meterAt } from '../testing/harbour.js';
+import { watchedMarina } from '../testing/watchedMarina.js';
 
 const stay = (tenant, more) => ({ occupancy: [{ tenant, from: '2024-01-01', ...more }] });
 const behindGateway = (count) =>

@@ -4,7 +4,7 @@ import { newId } from '../support/ids.js';
 import { changeAlarms, clearAlarms, touchSites, updateAlarms } from './alarmChanges.js';
 import { loadOpenAlarms } from './openAlarms.js';
 
-export const MOST_RULES = 5000;
+const MOST_RULES = 5000;
 
 const SUBJECT = ['scopeType', 'scopeId', 'metric'];
 const CONDITION = [...SUBJECT, 'op', 'threshold', 'enabled'];

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { marinaWith, meterAt, watchedMarina } from '../testing/watchedMarina.js';
+import { meterAt } from '../testing/harbour.js';
+import { marinaWith, watchedMarina } from '../testing/watchedMarina.js';
 
 test('a rule is created, listed, replaced and deleted', async (t) => {
   const { operator, ruleFor } = await watchedMarina(t);

@@ -1,7 +1,10 @@
 import { InvalidArgumentError } from 'commander';
-import { openPlatform } from '../platform.js';
 import { settingsFrom } from '../settings.js';
 import { invalid } from '../support/errors.js';
+
+/** The database's code is most of a command's start-up, so help and usage errors go without it. */
+export const openPlatform = async (settings) =>
+  (await import('../platform.js')).openPlatform(settings);
 
 /** Adds a subcommand with the options that every command takes. */
 export const addCommand = (parent, usage, description) =>

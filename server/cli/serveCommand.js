@@ -1,5 +1,11 @@
-import { openPlatform } from '../platform.js';
-import { addCommand, parseOrigin, parsePort, printResult, settingsFor } from './command.js';
+import {
+  addCommand,
+  openPlatform,
+  parseOrigin,
+  parsePort,
+  printResult,
+  settingsFor,
+} from './command.js';
 
 export const withListenOptions = (command) =>
   command

@@ -1,22 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { harbour } from '../testing/harbour.js';
+import { harbour, meterAt } from '../testing/harbour.js';
 import { testApi } from '../testing/testApi.js';
-
-const spare = {
-  site: 'north',
-  building: 'Pontoon A',
-  floor: 'Deck',
-  kind: 'electric',
-  unit: 'kWh',
-};
 
 /** E-1 and E-2 are let from 2020-01-01. V-1 is vacant, and so is MAIN, upstream of E-2. */
 async function marina(t) {
   const api = await testApi(t);
   const document = harbour();
   document.meters[1].parent = 'MAIN';
-  document.meters.push({ serial: 'V-1', ...spare }, { serial: 'MAIN', ...spare });
+  document.meters.push(meterAt('V-1'), meterAt('MAIN'));
   const org = await api.setUp(document);
   const operator = await org.operator();
   const at = async (serial, tail) => `/meters/${(await org.meter(serial)).id}/${tail}`;

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { testApi } from '../testing/testApi.js';
-import { marinaWith, meterAt } from '../testing/watchedMarina.js';
+import { meterAt } from '../testing/harbour.js';
+import { marinaWith } from '../testing/watchedMarina.js';
 import { recordEvents } from './recordEvents.js';
 
 test("events are filtered by site, meter, type and each site's own dates, and paged", async (t) => {

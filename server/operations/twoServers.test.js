@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { toIso } from '../support/calendar.js';
 import { chunksOf } from '../support/collections.js';
+import { HIGH_LOAD } from '../testing/alarmScenes.cjs';
 import { eventually } from '../testing/eventually.js';
 import { testInstallation } from '../testing/installation.js';
 import { startMailServer } from '../testing/mailServer.js';
@@ -71,9 +72,8 @@ test('two servers on one database', async (t) => {
   });
 
   await t.test('raise one alarm with one notice, and mail each bill once', async () => {
-    const rule = { name: 'High load', scopeType: 'site', scopeId: site.id, metric: 'power' };
-    const condition = { op: 'gt', threshold: 50, durationMin: 0, severity: 'critical' };
-    await bodyOf(call(servers[0], '/alarm-rules', { ...rule, ...condition, enabled: true }));
+    const rule = { ...HIGH_LOAD, scopeType: 'site', scopeId: site.id };
+    await bodyOf(call(servers[0], '/alarm-rules', rule));
     await bodyOf(ingest(servers[1], [{ serial: serials[0], at: toIso(Date.now()), power: 80 }]));
     await eventually(async () => {
       assert.notDeepEqual(await rows('alarms'), []);

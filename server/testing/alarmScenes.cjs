@@ -1,20 +1,20 @@
 // Alarms and outages on the small marina, for the app's Jest and browser tests.
 const { setTimeout: sleep } = require('node:timers/promises');
 
+const HIGH_LOAD = {
+  name: 'High load',
+  scopeType: 'meter',
+  metric: 'power',
+  op: 'gt',
+  threshold: 50,
+  durationMin: 0,
+  severity: 'critical',
+};
+
 /** Saves a "High load" rule on the meter: above 50 kW, at once. */
 async function addHighLoadRule(standIn, meterId, changes) {
   const operator = await standIn.apiAs('operator');
-  return operator.post('/alarm-rules', {
-    name: 'High load',
-    scopeType: 'meter',
-    scopeId: meterId,
-    metric: 'power',
-    op: 'gt',
-    threshold: 50,
-    durationMin: 0,
-    severity: 'critical',
-    ...changes,
-  });
+  return operator.post('/alarm-rules', { ...HIGH_LOAD, scopeId: meterId, ...changes });
 }
 
 /** Has the meter send a live power at the stand-in's present time. */
@@ -39,4 +39,4 @@ async function causeOutage(standIn, serial) {
   await noticeQueued(standIn, 'operator');
 }
 
-module.exports = { addHighLoadRule, causeOutage, noticeQueued, sendPower };
+module.exports = { HIGH_LOAD, addHighLoadRule, causeOutage, noticeQueued, sendPower };

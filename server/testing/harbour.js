@@ -1,11 +1,11 @@
-const meter = (serial, tenant) => ({
+export const meterAt = (serial, more) => ({
   serial,
   site: 'north',
   building: 'Pontoon A',
   floor: 'Deck',
   kind: 'electric',
   unit: 'kWh',
-  occupancy: [{ tenant, tariff: 'standard', from: '2020-01-01' }],
+  ...more,
 });
 
 /** A small setup document: one site, and a meter for each of `tenants` (refs), from E-1 upwards. */
@@ -29,5 +29,7 @@ export const harbour = ({
       ],
     },
   ],
-  meters: tenants.map((tenant, index) => meter(`E-${index + 1}`, tenant)),
+  meters: tenants.map((tenant, index) =>
+    meterAt(`E-${index + 1}`, { occupancy: [{ tenant, tariff: 'standard', from: '2020-01-01' }] }),
+  ),
 });

@@ -1,17 +1,9 @@
 import assert from 'node:assert/strict';
 import { createEvaluator } from '../alarms/jobs.js';
 import { MINUTE, toIso } from '../support/calendar.js';
+import { HIGH_LOAD } from './alarmScenes.cjs';
+import { meterAt } from './harbour.js';
 import { testApi } from './testApi.js';
-
-export const meterAt = (serial, more) => ({
-  serial,
-  site: 'north',
-  building: 'Pontoon A',
-  floor: 'Deck',
-  kind: 'electric',
-  unit: 'kWh',
-  ...more,
-});
 
 export const marinaWith = (meters, ref = 'harbour') => ({
   organisation: { ref, name: 'Harbour Estates', currency: 'GBP' },
@@ -46,14 +38,8 @@ export async function watchedMarina(t, { meters = [meterAt('A')], ...options } =
   const ruleFor = async ({ serial = 'A', ...fields } = {}) => {
     const meter = await org.meter(serial);
     return {
-      name: 'High load',
-      scopeType: 'meter',
+      ...HIGH_LOAD,
       scopeId: fields.scopeType === 'site' ? meter.siteId : meter.id,
-      metric: 'power',
-      op: 'gt',
-      threshold: 50,
-      durationMin: 0,
-      severity: 'critical',
       enabled: true,
       ...fields,
     };

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { createEvaluator } from '../../alarms/jobs.js';
 import { applySetup } from '../../estate/applySetup.js';
 import { toIso } from '../../support/calendar.js';
+import { HIGH_LOAD } from '../../testing/alarmScenes.cjs';
 import { harbour } from '../../testing/harbour.js';
 import { approvalOf, bodyOf, steadyReadings } from './steadyHarbour.js';
 
@@ -45,9 +46,7 @@ async function billTwoMonths(operator, tenant) {
 }
 
 async function raiseAlarm(platform, { operator, gateway }, meter) {
-  const scope = { scopeType: 'meter', scopeId: meter.id };
-  const condition = { metric: 'power', op: 'gt', threshold: 50, durationMin: 0 };
-  const rule = await post(operator, '/alarm-rules', { name: 'High load', ...scope, ...condition });
+  const rule = await post(operator, '/alarm-rules', { ...HIGH_LOAD, scopeId: meter.id });
   const readings = [{ serial: meter.serial, at: toIso(platform.now()), power: 80 }];
   await post(gateway, '/ingest', { readings });
   await createEvaluator(platform)();
