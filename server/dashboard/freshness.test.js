@@ -1,11 +1,9 @@
 import assert from 'node:assert/strict';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import { storeReadings } from '../metering/storeReadings.js';
 import { openPlatform } from '../platform.js';
+import { scratchFolder } from '../testing/scratchFiles.js';
 import { liveSite, steady } from './testing/liveSite.js';
 
 test('each answer has every reading acknowledged before it, however calls overlap', async (t) => {
@@ -24,10 +22,9 @@ test('each answer has every reading acknowledged before it, however calls overla
 });
 
 test('a reading stored through another connection to the database shows at once', async (t) => {
-  const dataDir = mkdtempSync(path.join(tmpdir(), 'emc-dashboard-'));
+  const dataDir = await scratchFolder(t);
   const { read, platform, org } = await liveSite(t, { settings: { dataDir } });
   const other = await openPlatform(platform.settings, { now: platform.now });
-  t.after(() => rmSync(dataDir, { recursive: true }));
   assert.equal((await read()).liveKw, 0);
   await storeReadings(other, [{ meter: await org.meter('M'), at: platform.now(), power: 3 }]);
   await other.close();

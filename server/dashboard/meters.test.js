@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { applySetup } from '../estate/applySetup.js';
 import { registers, setupWith } from '../metering/testing/meteredSite.js';
+import { scratchFolder } from '../testing/scratchFiles.js';
 import { liveSite, steady } from './testing/liveSite.js';
 
 const serialsOf = ({ items }) => items.map((meter) => meter.serial);
@@ -114,8 +114,7 @@ test('a plan is for the organisation’s operators only, and cannot run script',
   assert.equal((await read(address)).planImageUrl, null);
   assert.equal((await operator.get(`${address}/plan`)).status, 404);
 
-  const baseDir = mkdtempSync(path.join(tmpdir(), 'emc-plan-'));
-  t.after(() => rmSync(baseDir, { recursive: true }));
+  const baseDir = await scratchFolder(t);
   const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="40" height="30"></svg>';
   writeFileSync(path.join(baseDir, 'plan.svg'), svg);
   const plans = [{ building: 'Quay House', floor: 'Ground', image: 'plan.svg' }];

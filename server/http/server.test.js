@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { scratchFolder } from '../testing/scratchFiles.js';
 import { testApi } from '../testing/testApi.js';
 
 const asPage = (url) => ({ url, headers: { accept: 'text/html' } });
@@ -21,8 +21,7 @@ test('the API is up, and uncached, where there is no web build', async (t) => {
 });
 
 test('any page address opens the web app, and an unknown API address does not', async (t) => {
-  const webDir = mkdtempSync(path.join(tmpdir(), 'emc-test-'));
-  t.after(() => rmSync(webDir, { recursive: true }));
+  const webDir = await scratchFolder(t);
   writeFileSync(path.join(webDir, 'index.html'), '<title>The app</title>');
   const { app } = await testApi(t, { settings: { webDir } });
   assert.match((await app.inject(asPage('/oauth?code=1'))).body, /The app/);
