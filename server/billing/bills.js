@@ -98,13 +98,19 @@ export const BILL_ORDERS = {
   change: (bills) => bills.orderBy(sql`coalesce(abs("totalCents" - "previousCents"), -1)`, 'desc'),
 };
 
-export async function listRunBills({ db }, { orgId }, runId, { search = '', sort, ...paging }) {
+export async function listRunBills(
+  { db },
+  { orgId },
+  runId,
+  { search = '', held, sort, ...paging },
+) {
   await findRun(db, orgId, runId);
   const sought = search.trim().toLowerCase().replace(/[!%_]/g, '!$&');
   const bills = db
     .selectFrom('bills')
     .select('id')
     .where('runId', '=', runId)
+    .$if(Boolean(held), (query) => query.where('held', '=', 1))
     .where(sql`"searchText" like ${`%${sought}%`} escape '!'`);
   return withDocuments(db, await pageOfQuery(BILL_ORDERS[sort](bills).orderBy('position'), paging));
 }

@@ -65,6 +65,7 @@ function runRoutes(app, platform, backOffice) {
       params: byId,
       querystring: object({
         search: typed(200, 0),
+        held: { type: 'boolean', description: 'True for the held bills alone' },
         sort: { ...oneOf(Object.keys(BILL_ORDERS)), default: 'name' },
         ...pageQuery,
       }),

@@ -2,20 +2,19 @@ import { lineQuantity } from '@emc/rules/billWording';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatMoney, formatPrice } from '../../shared/format';
-import { Divider, Row, Stack, Text } from '../../shared/ui';
-import { tabular } from '../../shared/ui/Text';
+import { Divider, Row, Stack, tabular, Text } from '../../shared/ui';
 
-/** Rows of `{title, details, amount, action?}` on hairlines. */
+/** Rows of `{title, amount, details?, isSum?, action?}` on hairlines. */
 export function AmountRows({ rows }) {
-  return rows.map(({ title, details, amount, action }, index) => (
+  return rows.map(({ title, details = [], amount, isSum, action }, index) => (
     <Fragment key={index}>
       {index > 0 && <Divider />}
       <Stack accessible gap={2}>
         <Row gap="between" style={styles.row}>
-          <Text variant="label" style={styles.words}>
+          <Text variant={isSum ? 'strong' : 'label'} style={styles.words}>
             {title}
           </Text>
-          <Text variant="label" style={tabular}>
+          <Text variant={isSum ? 'strong' : 'label'} style={tabular}>
             {amount}
           </Text>
         </Row>

@@ -32,12 +32,17 @@ export function BillTotals({ bill, taxes }) {
 }
 
 /** The reasons add up to the change from the last bill. */
-export function WhyItChanged({ bill: { comparison, currency } }) {
+export function WhyItChanged({ bill }) {
+  const { comparison, currency } = bill;
   if (!comparison?.reasons.length) return null;
   const lastBill = {
     title: `${formatPeriod(comparison.period)} bill`,
-    details: [],
     amount: formatMoney(comparison.total, currency),
+  };
+  const thisBill = {
+    title: 'This bill',
+    amount: formatMoney(checkedTotal(bill).shown, currency),
+    isSum: true,
   };
   const reasons = comparison.reasons.map(({ kind, message, amount }) => ({
     title: REASON_TITLES[kind],
@@ -47,7 +52,7 @@ export function WhyItChanged({ bill: { comparison, currency } }) {
   return (
     <Section title="Why it changed">
       <Card>
-        <AmountRows rows={[lastBill, ...reasons]} />
+        <AmountRows rows={[lastBill, ...reasons, thisBill]} />
       </Card>
     </Section>
   );

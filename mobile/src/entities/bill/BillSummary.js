@@ -1,7 +1,7 @@
 import { changeSentence } from '@emc/rules/billWording';
 import { formatDate, formatMoney, formatPeriod } from '../../shared/format';
 import { Card, DetailHeader, DetailRows, Divider, Stack, StatusPill, Text } from '../../shared/ui';
-import { badgeOf, operatorPillOf, tenantPillOf } from './billLooks';
+import { iconOf, operatorPillOf, tenantPillOf } from './billLooks';
 import { checkedTotal, MismatchNotice } from './TotalMismatch';
 
 export function BillSummary({ bill, forOperator }) {
@@ -19,7 +19,7 @@ export function BillSummary({ bill, forOperator }) {
       />
       <Card>
         <DetailHeader
-          {...badgeOf(bill)}
+          icon={iconOf(bill)}
           title={forOperator ? bill.tenantName : month}
           subtitle={forOperator ? month : bill.tenantName}
           status={<StatusPill {...(forOperator ? operatorPillOf(bill) : tenantPillOf(bill))} />}

@@ -1,13 +1,13 @@
 import { formatDate, formatMoney, formatPeriod } from '../../shared/format';
 import { ListRow, StatusPill } from '../../shared/ui';
-import { badgeOf, tenantPillOf } from './billLooks';
+import { iconOf, tenantPillOf } from './billLooks';
 import { checkedTotal, MismatchPill } from './TotalMismatch';
 
 export function OwnBillRow({ bill, onPress }) {
   const { shown, mismatch } = checkedTotal(bill);
   return (
     <ListRow
-      {...badgeOf(bill)}
+      icon={iconOf(bill)}
       title={formatPeriod(bill.period)}
       subtitle={bill.total > 0 ? `Due ${formatDate(bill.dueOn)}` : 'Nothing to pay'}
       value={formatMoney(shown, bill.currency)}

@@ -1,9 +1,9 @@
 import { lineQuantity, signedMoney } from '@emc/rules/billWording';
 import { StyleSheet } from 'react-native';
 import { countOf, formatChange, formatMoney } from '../../shared/format';
-import { Divider, ListRow, Row, Stack, StatusPill, Text } from '../../shared/ui';
-import { tabular } from '../../shared/ui/Text';
-import { badgeOf, operatorPillOf } from './billLooks';
+import { Divider, ListRow, Row, Stack, StatusPill, tabular, Text } from '../../shared/ui';
+import { useCramped } from '../../shared/ui/useCramped';
+import { iconOf, operatorPillOf } from './billLooks';
 import { checkedTotal, MismatchPill } from './TotalMismatch';
 
 const MOST_LINES = 4;
@@ -16,6 +16,7 @@ function changeOf({ total, previousTotal, change, currency }) {
 }
 
 function LineDigest({ lines, currency }) {
+  const cramped = useCramped();
   const shown = lines.length > MOST_LINES ? lines.slice(0, MOST_LINES - 1) : lines;
   return (
     <Stack gap={2}>
@@ -23,7 +24,10 @@ function LineDigest({ lines, currency }) {
         <Row key={index} gap="between" style={styles.line}>
           <Text variant="secondary" style={styles.description}>
             {line.description}
-            {line.stayIndex !== null && line.kind !== 'fixed' && ` • ${lineQuantity(line)}`}
+            {!cramped &&
+              line.stayIndex !== null &&
+              line.kind !== 'fixed' &&
+              ` • ${lineQuantity(line)}`}
           </Text>
           <Text variant="secondary" style={tabular}>
             {formatMoney(line.amount, currency)}
@@ -42,7 +46,7 @@ export function RunBillRow({ bill, onPress }) {
   const { shown, mismatch } = checkedTotal(bill);
   return (
     <ListRow
-      {...badgeOf(bill)}
+      icon={iconOf(bill)}
       title={bill.tenantName}
       subtitle={[bill.number, changeOf(bill)]}
       value={formatMoney(shown, bill.currency)}

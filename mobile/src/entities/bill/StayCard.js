@@ -1,9 +1,10 @@
 import { stayCaveats, stayDates, stayReads } from '@emc/rules/billWording';
+import { totalOfLines } from '@emc/rules/money';
 import dayjs from 'dayjs';
-import { StyleSheet } from 'react-native';
 import { BarChart } from '../../shared/charts';
-import { Card, DetailRows, Divider, IconButton, Notice, Row, Stack, Text } from '../../shared/ui';
-import { MeterBadge } from '../meter/MeterBadge';
+import { formatMoney } from '../../shared/format';
+import { Card, CardHeading, DetailRows, Divider, IconButton, Notice } from '../../shared/ui';
+import { kindOf } from '../meter/meterKinds';
 import { AmountRows, rowOfLine } from './AmountRows';
 
 function DailyUse({ stay }) {
@@ -23,24 +24,25 @@ function DailyUse({ stay }) {
 }
 
 /** One meter on a bill: the stay, its lines, and the reads that they rest on. */
-export function StayCard({ stay, lines, currency, onOpenMeter }) {
+export function StayCard({ stay, lines, currency, showsSum, onOpenMeter }) {
   const caveats = stayCaveats(stay);
+  const rows = lines.map((line) => rowOfLine(line, currency));
+  if (showsSum && lines.length > 1) {
+    rows.push({
+      title: 'This meter',
+      amount: formatMoney(totalOfLines(lines), currency),
+      isSum: true,
+    });
+  }
   return (
     <Card>
-      <Row gap="between">
-        <MeterBadge kind={stay.kind} size={40} />
-        <Stack gap={2} style={styles.words}>
-          <Text variant="strong" role="heading" aria-level={3}>
-            {stay.name}
-          </Text>
-          <Text variant="secondary">{stayDates(stay)}</Text>
-        </Stack>
+      <CardHeading icon={kindOf(stay).icon} title={stay.name} subtitle={stayDates(stay)} level={3}>
         {onOpenMeter && (
           <IconButton icon="chevron-forward" label={`Open ${stay.name}`} onPress={onOpenMeter} />
         )}
-      </Row>
+      </CardHeading>
       {lines.length > 0 && <Divider />}
-      <AmountRows rows={lines.map((line) => rowOfLine(line, currency))} />
+      <AmountRows rows={rows} />
       <Divider />
       {stay.daily.length > 1 && stay.daily.some(Boolean) && <DailyUse stay={stay} />}
       <DetailRows
@@ -54,5 +56,3 @@ export function StayCard({ stay, lines, currency, onOpenMeter }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ words: { flex: 1 } });

@@ -3,11 +3,8 @@ import { countOf } from '../../shared/format';
 import { RUN_LOOKS } from '../billingRun/runLooks';
 import { METER_KINDS } from '../meter/meterKinds';
 
-/** The badge of the bill's utility, or a plain one where it has several or none. */
-export function badgeOf({ kinds }) {
-  const { icon, tone } = kinds.length === 1 ? METER_KINDS[kinds[0]] : { icon: 'receipt' };
-  return { icon, tone };
-}
+/** The icon of the bill's utility, or a plain one where it has several or none. */
+export const iconOf = ({ kinds }) => (kinds.length === 1 ? METER_KINDS[kinds[0]].icon : 'receipt');
 
 export function operatorPillOf({ status, held }) {
   if (held) return { label: 'Held', tone: 'neutral' };

@@ -1,15 +1,17 @@
 import { signedMoney } from '@emc/rules/billWording';
 import { sumAmounts } from '@emc/rules/money';
+import dayjs from 'dayjs';
 import { formatChange, formatMoney, formatPeriod } from '../../shared/format';
 import { Card, DetailHeader, Divider, Stack, StatusPill, Text } from '../../shared/ui';
 import { billCounts, RUN_LOOKS } from './runLooks';
 import { RunProgress } from './RunProgress';
 
-function againstLastMonth({ total, previousTotal, currency }) {
+function againstLastMonth({ period, total, previousTotal, currency }) {
   if (previousTotal === null) return 'No run for the month before';
+  const month = dayjs(period).subtract(1, 'month').format('MMMM');
   const change = signedMoney(sumAmounts([total, -previousTotal]), currency);
   const share = formatChange(total, previousTotal);
-  return `${change}${share ? ` (${share})` : ''} on last month’s ${formatMoney(previousTotal, currency)}`;
+  return `${change}${share ? ` (${share})` : ''} on ${month}’s ${formatMoney(previousTotal, currency)}`;
 }
 
 export function RunSummary({ run }) {

@@ -1,11 +1,13 @@
-import { useState } from 'react';
 import { countOf } from '../../shared/format';
-import { ListScreen, SearchField, Text } from '../../shared/ui';
-import { useSettled } from '../../shared/ui/useSettled';
+import { ListScreen, Text, useSearch } from '../../shared/ui';
 import { MeterRow } from './MeterRow';
 import { useMeters } from './queries';
 
-const NO_METERS = { icon: 'speedometer-outline', title: 'No meters yet.' };
+const NO_METERS = {
+  icon: 'speedometer',
+  title: 'No meters yet.',
+  message: 'Add them with “emc setup” or “emc import meters”.',
+};
 const NO_MATCH = {
   icon: 'search',
   title: 'No meter matches.',
@@ -14,31 +16,21 @@ const NO_MATCH = {
 
 /** A page that searches the meters that pass `filters`. */
 export function MeterFinder({ filters, empty = NO_METERS, autoFocus, onPick }) {
-  const [typed, setTyped] = useState('');
-  const search = useSettled(typed.trim()) || undefined;
-  const query = useMeters({ ...filters, search });
+  const search = useSearch('Name, serial or tenant', { autoFocus });
+  const query = useMeters({ ...filters, search: search.text });
   const total = query.data?.total;
-  const header = (
-    <>
-      <SearchField
-        label="Name, serial or tenant"
-        value={typed}
-        onChange={setTyped}
-        autoFocus={autoFocus}
-      />
-      {total > 0 && (
-        <Text variant="secondary" aria-live="polite">
-          {countOf(total, 'meter')}
-        </Text>
-      )}
-    </>
+  const header = total > 0 && (
+    <Text variant="secondary" aria-live="polite">
+      {countOf(total, 'meter')}
+    </Text>
   );
   return (
     <ListScreen
       query={query}
       loading="Loading meters…"
+      search={search}
       header={header}
-      empty={search ? NO_MATCH : empty}
+      empty={search.text ? NO_MATCH : empty}
       renderItem={(meter) => <MeterRow meter={meter} onPress={() => onPick(meter)} />}
     />
   );

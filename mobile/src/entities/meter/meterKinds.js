@@ -1,10 +1,10 @@
 export const METER_KINDS = {
-  electric: { label: 'Electricity', icon: 'flash', tone: 'brand' },
-  water: { label: 'Water', icon: 'water', tone: 'brand' },
-  gas: { label: 'Gas', icon: 'flame', tone: 'brand' },
+  electric: { label: 'Electricity', icon: 'flash' },
+  water: { label: 'Water', icon: 'water' },
+  gas: { label: 'Gas', icon: 'flame' },
 };
 
-const EXPORT = { label: 'Electricity exported', icon: 'sunny', tone: 'brand' };
+const EXPORT = { label: 'Electricity exported', icon: 'sunny' };
 
 export const kindOf = ({ kind, direction }) =>
   direction === 'export' && kind === 'electric' ? EXPORT : METER_KINDS[kind];

@@ -5,7 +5,7 @@ import { fetchMeter, fetchMeters } from './requests';
 /** Everything that follows from meters' readings is cached under this key. */
 export const LIVE = 'live';
 
-export const meterKeys = {
+const meterKeys = {
   list: (filters) => [LIVE, 'meters', filters],
   every: [LIVE, 'everyMeter'],
   one: (meterId) => [LIVE, 'meter', meterId],

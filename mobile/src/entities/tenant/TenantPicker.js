@@ -1,19 +1,16 @@
-import { useState } from 'react';
-import { ListRow, ListScreen, SearchField, Sheet } from '../../shared/ui';
-import { useSettled } from '../../shared/ui/useSettled';
+import { ListRow, ListScreen, Sheet, useSearch } from '../../shared/ui';
 import { useTenants } from './queries';
 
 function TenantFinder({ onPick }) {
-  const [typed, setTyped] = useState('');
-  const search = useSettled(typed.trim()) || undefined;
+  const search = useSearch('Name or email');
   return (
     <ListScreen
-      query={useTenants(search)}
+      query={useTenants(search.text)}
       loading="Loading tenants…"
-      header={<SearchField label="Name or email" value={typed} onChange={setTyped} />}
+      search={search}
       empty={{
-        icon: 'people-outline',
-        title: search ? 'No tenant matches.' : 'No tenants yet.',
+        icon: 'people',
+        title: search.text ? 'No tenant matches.' : 'No tenants yet.',
         message: 'Close this to add them as a new tenant.',
       }}
       renderItem={(tenant) => (

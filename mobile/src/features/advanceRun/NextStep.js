@@ -1,5 +1,4 @@
 import { nextStep } from '@emc/rules/runStates';
-import { StyleSheet } from 'react-native';
 import { openCheckCount } from '../../entities/billingRun/runLooks';
 import { useOnline } from '../../shared/api/connection';
 import { countOf } from '../../shared/format';
@@ -30,14 +29,12 @@ export function NextStep({ run, onReviewChecks }) {
         {online ? (obstacle ?? hint) : `${label} needs a connection.`}
       </Text>
       <Row wrap>
-        {reviewsFirst && (
-          <Button label="Review checks" style={styles.grows} onPress={onReviewChecks} />
-        )}
+        {reviewsFirst && <Button label="Review checks" grows onPress={onReviewChecks} />}
         <Button
           label={label}
           icon={reviewsFirst ? undefined : icon}
           tone={tone}
-          style={styles.grows}
+          grows
           {...action}
           disabled={action.disabled || obstacle !== null}
         />
@@ -45,5 +42,3 @@ export function NextStep({ run, onReviewChecks }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ grows: { flexGrow: 1 } });

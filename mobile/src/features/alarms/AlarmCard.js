@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { severityLook } from '../../entities/alarm/severities';
 import { useOnline } from '../../shared/api/connection';
 import { formatDateTime } from '../../shared/format';
@@ -29,7 +28,7 @@ export function AlarmCard({ alarm, onOpenMeter }) {
           variant="outline"
           label="View meter"
           aria-label={`View meter ${alarm.meterName}`}
-          style={styles.button}
+          grows
           onPress={onOpenMeter}
         />
         {isActive && (
@@ -39,7 +38,7 @@ export function AlarmCard({ alarm, onOpenMeter }) {
             aria-label={`Acknowledge ${alarm.name}`}
             busy={acknowledge.isPending}
             disabled={!online}
-            style={styles.button}
+            grows
             onPress={() => acknowledge.mutate([alarm])}
           />
         )}
@@ -47,5 +46,3 @@ export function AlarmCard({ alarm, onOpenMeter }) {
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

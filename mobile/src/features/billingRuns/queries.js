@@ -29,13 +29,12 @@ export function useRun(runId) {
 }
 
 /** Each version and status of a run has its own list, so bills never lag the run above them. */
-export function useRunBills(run, { search = '', sort, limit }) {
-  const params = { search: search || undefined, sort, limit };
+export function useRunBills(run, params) {
   return usePagedQuery({
     queryKey: billKeys.ofRun(run.id, { ...params, version: run.version, status: run.status }),
     fetchPage: (cursor, signal) => fetchRunBills(run.id, { ...params, cursor }, signal),
     placeholderData: keepPreviousData,
-    meta: { persist: !search },
+    meta: { persist: !params.search },
   });
 }
 

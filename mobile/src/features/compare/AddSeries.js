@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { kindOf, METER_KINDS } from '../../entities/meter/meterKinds';
 import { MeterPicker } from '../../entities/meter/MeterPicker';
 import { SITE_ICONS } from '../../entities/site/siteLooks';
@@ -36,7 +35,7 @@ export function AddSeries({ sites, lastSource, onAdd }) {
       icon="add"
       label={label}
       aria-label={`Add a ${label.toLowerCase()}`}
-      style={styles.button}
+      grows
       {...props}
     />
   );
@@ -69,5 +68,3 @@ export function AddSeries({ sites, lastSource, onAdd }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -31,7 +31,7 @@ export function DeliveryCard({ runId, delivery, onInvite }) {
       variant="outline"
       label={verb}
       aria-label={`${verb} ${tenantName}`}
-      style={styles.action}
+      grows
       {...props}
     />
   );
@@ -60,5 +60,4 @@ export function DeliveryCard({ runId, delivery, onInvite }) {
 const styles = StyleSheet.create({
   channel: { alignItems: 'flex-start' },
   words: { flex: 1 },
-  action: { flexGrow: 1 },
 });

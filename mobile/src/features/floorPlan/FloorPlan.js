@@ -32,7 +32,7 @@ export function FloorPlan({ floor, onOpen }) {
   const [zoom, setZoom] = useState(1);
   if (!floor.planImageUrl) {
     const message = 'Add one under the site’s “plans” in the setup file.';
-    return <EmptyState icon="map-outline" title="This floor has no plan." message={message} />;
+    return <EmptyState icon="map" title="This floor has no plan." message={message} />;
   }
   // The worst come first, and must be drawn last to lie on top.
   const pinned = floor.meters

@@ -2,8 +2,8 @@ import { isOffline } from '@emc/rules/presence';
 import { isSameDayThere } from '../../entities/meter/presence';
 import {
   countOf,
+  describeChange,
   formatAgo,
-  formatChange,
   formatDay,
   formatNumber,
   formatQuantity,
@@ -14,16 +14,8 @@ const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Frida
 function coverageOf({ counted, missed, covered }) {
   const meters = countOf(counted, 'electricity meter');
   if (missed > 0) return `Misses ${formatNumber(missed)} of ${meters}`;
-  if (covered > 0) return `Misses no meters (${formatNumber(covered)} measured upstream)`;
-  return `Covers ${counted > 1 ? 'all ' : ''}${meters}`;
-}
-
-function changeOf(today, lastWeek) {
-  const change = lastWeek > 0 && formatChange(today, lastWeek);
-  if (!change) return null;
-  if (change.startsWith('+')) return { icon: 'arrow-up', label: `${change.slice(1)} more` };
-  if (change.startsWith('-')) return { icon: 'arrow-down', label: `${change.slice(1)} less` };
-  return { label: 'Similar' };
+  const whole = `Covers ${counted > 1 ? 'all ' : ''}${meters}`;
+  return covered > 0 ? `${whole}, ${formatNumber(covered)} by a main meter` : whole;
 }
 
 /** What the headline card says, which never passes stored figures off as live or as today's. */
@@ -44,7 +36,7 @@ export function headlineWords(place, phoneNow) {
     load: isUnheard ? null : liveKw,
     age: newestReadingAt ? `Latest reading ${formatAgo(newestReadingAt, serverNow)}` : null,
     use: `${isMeasured ? formatQuantity(todayKwh, 'kWh') : 'No use measured'} ${when}`,
-    change: isMeasured ? changeOf(todayKwh, lastWeekKwh) : null,
+    change: isMeasured ? describeChange(todayKwh, lastWeekKwh) : null,
     comparison:
       lastWeekKwh === null
         ? `Nothing from ${past.phrase} to compare with`

@@ -15,12 +15,10 @@ function Figure({ label, children }) {
 }
 
 export function MeterSummary({ meter }) {
-  const { icon, tone } = kindOf(meter);
   return (
     <Card>
       <DetailHeader
-        icon={icon}
-        tone={tone}
+        icon={kindOf(meter).icon}
         title={meter.name}
         subtitle={[meter.siteName, meter.buildingName, meter.floorName]}
         status={<MeterStatus meter={meter} />}

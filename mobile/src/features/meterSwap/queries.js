@@ -12,5 +12,5 @@ export function useSwaps(meterId) {
 
 export const useRecordSwap = (meterId) => useMeterChange((swap) => postSwap(meterId, swap));
 
-export const useRemoveSwap = (meterId) =>
-  useMeterChange((swapId) => deleteSwap(meterId, swapId), { silent: false });
+export const useRemoveSwap = (meterId, swapId) =>
+  useMeterChange(() => deleteSwap(meterId, swapId), { silent: false });

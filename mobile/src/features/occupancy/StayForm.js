@@ -1,7 +1,6 @@
 import { stayChangeSchema } from '@emc/rules/estateForms';
-import { useOnline } from '../../shared/api/connection';
-import { FormScreen, useSchemaForm } from '../../shared/forms';
-import { Button, confirm, showToast, Stack } from '../../shared/ui';
+import { FormScreen, RemoveButton, useSchemaForm } from '../../shared/forms';
+import { Button, showToast, Stack } from '../../shared/ui';
 import { useChangeStay, useRemoveStay } from './queries';
 import { StayFields } from './StayFields';
 import { datesOf, StayRow } from './StayRow';
@@ -11,7 +10,6 @@ const changesTo = (stay, values) =>
   Object.fromEntries(Object.entries(values).filter(([key, value]) => value !== stay[key]));
 
 export function StayForm({ meter, stay, onInvite, onDone }) {
-  const online = useOnline();
   const { from, to, tariffId } = stay;
   const form = useSchemaForm(stayChangeSchema, { from, to: to ?? '', tariffId: tariffId ?? '' });
   const change = useChangeStay(stay.id);
@@ -21,25 +19,19 @@ export function StayForm({ meter, stay, onInvite, onDone }) {
     showToast(message);
     onDone();
   }
-  async function askToRemove() {
-    const agreed = await confirm({
-      title: 'Remove this stay?',
-      message: `${stay.tenantName} will not pay for ${meter.name} (${datesOf(stay)}), and anything already billed is credited. To end a stay, give it a last day instead.`,
-      confirmLabel: 'Remove',
-      tone: 'danger',
-    });
-    if (agreed) remove.mutate(undefined, { onSuccess: () => finish('Stay removed.') });
-  }
+  const question = {
+    title: 'Remove this stay?',
+    message: `${stay.tenantName} will not pay for ${meter.name} (${datesOf(stay)}), and anything already billed is credited. To end a stay, give it a last day instead.`,
+  };
   const actions = (
     <Stack gap="snug">
       <Button variant="outline" icon="link" label="Invite to the app" onPress={onInvite} />
-      <Button
-        variant="plain"
-        tone="danger"
+      <RemoveButton
+        icon="trash"
         label="Remove this stay"
-        busy={remove.isPending}
-        disabled={!online}
-        onPress={askToRemove}
+        question={question}
+        removal={remove}
+        onRemoved={() => finish('Stay removed.')}
       />
     </Stack>
   );

@@ -2,18 +2,13 @@ import { isOpenCheck } from '@emc/rules/checkKinds';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { CORRECTIONS } from '../../entities/meter/corrections';
 import { useOnline } from '../../shared/api/connection';
 import { formatClock } from '../../shared/format';
 import { space, TOUCH_TARGET } from '../../shared/theme';
 import { Button, Card, Icon, Row, Stack, StatusDot, Text, Touchable } from '../../shared/ui';
 import { HoldButton } from '../adjustBill/buttons';
 import { useAcknowledgeCheck } from './queries';
-
-const FIXES = {
-  HandRead: { label: 'Enter a hand read', icon: 'create-outline' },
-  MeterSwap: { label: 'Record a meter swap', icon: 'swap-horizontal' },
-  Occupancy: { label: 'Move a tenant in or out', icon: 'people-outline' },
-};
 
 function Finding({ check: { tenantName, message, billId, meterId } }) {
   const { navigate } = useNavigation();
@@ -54,7 +49,7 @@ function Remedies({ run, check, fixes }) {
             onPress={() => navigate('Device', { meterId })}
           />
           {fixes.map((screen) => (
-            <Button key={screen} {...FIXES[screen]} {...form(screen, { meterId })} />
+            <Button key={screen} {...CORRECTIONS[screen]} {...form(screen, { meterId })} />
           ))}
         </>
       )}
@@ -97,7 +92,7 @@ export function CheckCard({ run, check, fixes }) {
               tone="good"
               icon="checkmark"
               label="Acknowledge"
-              style={styles.grows}
+              grows
               {...acknowledge}
             />
           )}
@@ -108,7 +103,7 @@ export function CheckCard({ run, check, fixes }) {
               icon={showsRemedies ? 'chevron-up' : 'build-outline'}
               label="Put right"
               aria-expanded={showsRemedies}
-              style={styles.grows}
+              grows
               onPress={() => setShowsRemedies(!showsRemedies)}
             />
           )}
@@ -121,7 +116,6 @@ export function CheckCard({ run, check, fixes }) {
 
 const styles = StyleSheet.create({
   fills: { flex: 1 },
-  grows: { flexGrow: 1 },
   link: { flexDirection: 'row', alignItems: 'center', gap: space.snug, minHeight: TOUCH_TARGET },
   remedy: { justifyContent: 'flex-start', gap: space.between },
 });

@@ -1,17 +1,16 @@
-import { StyleSheet, View } from 'react-native';
 import { kindOf } from '../../entities/meter/meterKinds';
 import { includesDate, nameOfPeriod, shiftPeriod } from '../../entities/period/periods';
 import { BarChart } from '../../shared/charts';
 import {
   countOf,
-  formatChange,
+  describeChange,
   formatDate,
   formatMonth,
   formatPeriod,
   formatQuantity,
   formatTime,
 } from '../../shared/format';
-import { Card, IconBadge, Row, Stack, StatusPill, Text } from '../../shared/ui';
+import { Card, CardHeading, Row, Stack, StatusPill, Text } from '../../shared/ui';
 
 const BARS = {
   day: { by: 'hour', label: formatTime, tick: formatTime, tickEvery: 6 },
@@ -30,13 +29,6 @@ function describePrevious({ previousTotal, comparable, unit }, period, unfinishe
   if (previousTotal === null) return `No readings ${when} to compare with.`;
   const caveat = comparable ? '' : ' The readings do not cover both periods in full.';
   return `${formatQuantity(previousTotal, unit)} ${when}.${caveat}`;
-}
-
-function Change({ usage: { total, previousTotal, comparable } }) {
-  const change = comparable && formatChange(total, previousTotal);
-  if (!change) return null;
-  const icon = { '+': 'arrow-up', '-': 'arrow-down' }[change[0]];
-  return <StatusPill tone="neutral" icon={icon} label={change} />;
 }
 
 function UsageChart({ name, usage: { bars, unit }, period, today }) {
@@ -58,20 +50,15 @@ function UsageChart({ name, usage: { bars, unit }, period, today }) {
 
 export function UsageCard({ usage, period, today }) {
   const { meterNames, total, unit } = usage;
-  const { label: name, icon, tone } = kindOf(usage);
+  const { label: name, icon } = kindOf(usage);
+  const change = usage.comparable && describeChange(total, usage.previousTotal);
   return (
     <Card>
-      <Row gap="between">
-        <IconBadge icon={icon} tone={tone} size={40} />
-        <View style={styles.words}>
-          <Text variant="strong" role="heading" aria-level={2}>
-            {name}
-          </Text>
-          <Text variant="secondary">
-            {meterNames.length > 1 ? countOf(meterNames.length, 'meter') : meterNames[0]}
-          </Text>
-        </View>
-      </Row>
+      <CardHeading
+        icon={icon}
+        title={name}
+        subtitle={meterNames.length > 1 ? countOf(meterNames.length, 'meter') : meterNames[0]}
+      />
       {total === null ? (
         <Text variant="secondary">No readings for this {period.span}.</Text>
       ) : (
@@ -79,7 +66,7 @@ export function UsageCard({ usage, period, today }) {
           <Stack gap={2}>
             <Row wrap>
               <Text variant="display">{formatQuantity(total, unit)}</Text>
-              <Change usage={usage} />
+              {change && <StatusPill {...change} />}
             </Row>
             <Text variant="secondary">
               {describePrevious(usage, period, includesDate(period, today))}
@@ -91,5 +78,3 @@ export function UsageCard({ usage, period, today }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ words: { flex: 1 } });

@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import { useMeter } from '../../entities/meter/queries';
-import { includesDate, periodAround, shiftPeriod } from '../../entities/period/periods';
+import { addToDate, includesDate, periodAround, shiftPeriod } from '../../entities/period/periods';
+
+/** The site's date on which a stretch of time ends. One that ends at midnight has none of the new day. */
+const dateEndingAt = (iso) =>
+  addToDate(iso.slice(0, 10), iso.slice(11, 19) === '00:00:00' ? -1 : 0, 'day');
 
 function lastKnownDate({ lastSeen, stay }) {
-  if (lastSeen) return lastSeen.slice(0, 10);
-  // The end of a stay is the first instant after it.
-  return (stay.current ? stay.from : new Date(Date.parse(stay.to) - 1).toISOString()).slice(0, 10);
+  if (lastSeen) return dateEndingAt(lastSeen);
+  return stay.current ? stay.from.slice(0, 10) : dateEndingAt(stay.to);
 }
 
 /** The period on show. Until one is chosen it follows the newest readings. */

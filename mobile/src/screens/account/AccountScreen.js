@@ -3,13 +3,10 @@ import { NO_OWN_METERS } from '../../entities/meter/noOwnMeters';
 import { useAllMeters } from '../../entities/meter/queries';
 import { NotificationToggles } from '../../features/notices/NotificationToggles';
 import { useNotificationSettings } from '../../features/notices/queries';
-import { SignOutButton } from '../../features/signOut/SignOutButton';
-import { SecurityRows } from '../../features/unlockMethod/SecurityRows';
-import { useUser } from '../../shared/auth';
-import { Card, DetailHeader, EmptyState, QueryView, Screen, Section } from '../../shared/ui';
+import { EmptyState, QueryView, Section } from '../../shared/ui';
+import { AccountPage } from './AccountPage';
 
 export function AccountScreen({ navigation }) {
-  const user = useUser();
   const meters = useAllMeters();
   const settings = useNotificationSettings();
   const meterRow = (meter) => (
@@ -21,10 +18,7 @@ export function AccountScreen({ navigation }) {
     />
   );
   return (
-    <Screen query={meters} alsoRefresh={[settings]}>
-      <Card>
-        <DetailHeader icon="person" title={user.name} subtitle={user.organisation.name} />
-      </Card>
+    <AccountPage query={meters} alsoRefresh={[settings]}>
       <Section title="Your meters">
         <QueryView query={meters} loading="Loading your meters…">
           {(all) => (all.length > 0 ? all.map(meterRow) : <EmptyState {...NO_OWN_METERS} />)}
@@ -33,10 +27,6 @@ export function AccountScreen({ navigation }) {
       <Section title="Notifications">
         <NotificationToggles query={settings} />
       </Section>
-      <Section title="Security">
-        <SecurityRows />
-        <SignOutButton />
-      </Section>
-    </Screen>
+    </AccountPage>
   );
 }

@@ -12,7 +12,7 @@ import { Button, EmptyState, ListScreen, QueryView, Section } from '../../shared
 const ALARMS_AT_FIRST = 5;
 
 const NO_RULES = {
-  icon: 'notifications-outline',
+  icon: 'notifications',
   title: 'No rules yet.',
   message: 'Add one to be told of high load or use. Outages need no rule.',
 };

@@ -1,4 +1,5 @@
 import { useSites } from '../../entities/site/queries';
+import { NO_SITES } from '../../entities/site/siteLooks';
 import { RuleForm } from '../../features/alarmRules/RuleForm';
 import { EmptyState, QueryScreen } from '../../shared/ui';
 
@@ -7,13 +8,7 @@ export function RuleEditorScreen({ navigation, route }) {
   if (!sites.data?.length) {
     return (
       <QueryScreen query={sites} loading="Loading sites…">
-        {() => (
-          <EmptyState
-            icon="business"
-            title="No sites yet."
-            message="A rule watches a site or a meter."
-          />
-        )}
+        {() => <EmptyState {...NO_SITES} />}
       </QueryScreen>
     );
   }

@@ -10,24 +10,31 @@ import { DeliverySummary } from '../../features/deliveries/DeliverySummary';
 import { ExportButton } from '../../features/exportRun/ExportButton';
 import { CheckGroups } from '../../features/reviewChecks/CheckGroups';
 import { firstOpenGroup } from '../../features/reviewChecks/checkGroups';
-import { formatNumber } from '../../shared/format';
-import { Button, Notice, QueryScreen, QueryView, Section } from '../../shared/ui';
+import { countOf, formatNumber } from '../../shared/format';
+import { Button, ListRow, Notice, QueryScreen, QueryView, Section } from '../../shared/ui';
 import { hasDataToShow } from '../../shared/ui/QueryView';
 
 const BILLS_SHOWN = 3;
 
-/** The few bills that moved most, since those are the ones worth a look. */
-function LargestChanges({ run, navigate }) {
-  const bills = useRunBills(run, { sort: 'change', limit: BILLS_SHOWN });
+/** The few bills worth a look: those that moved most or, in a first run, the largest. */
+function NotableBills({ run, navigate }) {
+  const [sort, title] =
+    run.previousTotal === null ? ['amount', 'Largest bills'] : ['change', 'Largest changes'];
+  const bills = useRunBills(run, { sort, limit: BILLS_SHOWN });
   const count = run.billCount + run.heldCount;
-  if (count === 0)
-    return <Notice message="No tenant stayed in this month, so there are no bills." />;
+  if (count === 0) {
+    return (
+      <Section title="Bills">
+        <Notice message="No tenant stayed in this month, so there are no bills." />
+      </Section>
+    );
+  }
   const seeAll = {
     label: `See all ${formatNumber(count)}`,
-    onPress: () => navigate('RunBills', { runId: run.id }),
+    onPress: () => navigate('RunBills', { runId: run.id, sort }),
   };
   return (
-    <Section title={count > BILLS_SHOWN ? 'Largest changes' : 'Bills'} action={seeAll}>
+    <Section title={count > BILLS_SHOWN ? title : 'Bills'} action={seeAll}>
       <RunMismatch run={run} bills={bills} />
       <QueryView query={bills} loading="Loading bills…">
         {({ items }) =>
@@ -69,7 +76,16 @@ export function BillingRunScreen({ navigation: { navigate }, route }) {
             <DeliverySummary run={run} onPress={() => navigate('RunDeliveries', { runId })} />
           )}
           {run.status === 'draft' && <CheckGroups run={run} onOpen={openChecks} />}
-          <LargestChanges run={run} navigate={navigate} />
+          {run.heldCount > 0 && (
+            <ListRow
+              icon="pause"
+              tone="neutral"
+              title={`${countOf(run.heldCount, 'bill')} held`}
+              subtitle="Carried to a later run"
+              onPress={() => navigate('RunBills', { runId, held: true })}
+            />
+          )}
+          <NotableBills run={run} navigate={navigate} />
           {run.status === 'draft' && (
             <Button variant="outline" icon="refresh" label="Recalculate" {...recalculate} />
           )}

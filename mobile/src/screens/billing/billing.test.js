@@ -163,6 +163,50 @@ test('a jump is acknowledged on its own, and a blocker not at all', async () => 
   expect(acknowledgeButtons()).toHaveLength(1);
 });
 
+test('bills are sorted by how far they moved, up or down, and a held one is found again', async () => {
+  const july = await draftJuly(standIn, { silent: 1 });
+  const { version, checks } = await july.current();
+  const acknowledge = checks.map((check) => check.id);
+  await july.colleague.post(`${july.path}/approve`, { version, acknowledge });
+  await july.advance('publish');
+  const used = (serial, value) => ({
+    serial,
+    value,
+    start: '2024-08-01T00:00+01:00',
+    minutes: 1440,
+  });
+  await standIn.storeReadings([
+    used('E-chandlery', 20),
+    used('E-cafe', 314),
+    used('E-kiosk-1', 40),
+  ]);
+  await july.colleague.post('/billing-runs', { period: '2024-08' });
+  await renderSignedIn(standIn, 'operator');
+  await openTab('Billing');
+  await press(/August 2024/);
+  await press('See all 3');
+  const expectRows = (...texts) =>
+    waitFor(() => {
+      const rows = screen.getAllByRole('button', { name: /Standing charge/ });
+      expect(rows).toHaveLength(texts.length);
+      rows.forEach((row, index) => expect(row).toHaveTextContent(texts[index]));
+    });
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Name' }));
+  await expectRows(/Harbour Café/, /Kiosk 1/, /The Chandlery/);
+  fireEvent.press(screen.getByRole('radio', { name: 'Change' }));
+  await expectRows(/The Chandlery-£20\.00/, /Kiosk 1\+£10\.00/, /Harbour Café\+£1\.00/);
+
+  await press(/Kiosk 1/);
+  await press('Hold bill');
+  await answer('Hold');
+  await button('Release bill');
+  await act(async () => navigationRef.goBack());
+  await act(async () => navigationRef.goBack());
+  await press(/1 bill held/);
+  await expectRows(/Kiosk 1.*Held/);
+});
+
 test('a run whose total is not the sum of its bills says Total mismatch', async () => {
   const july = await draftJuly(standIn);
   tamperWith(july.path, async (real) => ({ ...(await real()), total: 122.52 }));

@@ -26,7 +26,6 @@ function Closing({ bill, others, taxes }) {
         </Card>
       )}
       <BillTotals bill={bill} taxes={taxes} />
-      <WhyItChanged bill={bill} />
       {isIssued(bill.status) && <HowToPay bill={bill} />}
     </Stack>
   );
@@ -54,6 +53,7 @@ export function BillScreen({ navigation: { navigate }, route }) {
           <>
             <BillSummary bill={bill} forOperator={forOperator} />
             {forOperator && <DraftActions bill={bill} />}
+            <WhyItChanged bill={bill} />
             <Section title="Charges" />
           </>
         )
@@ -62,7 +62,12 @@ export function BillScreen({ navigation: { navigate }, route }) {
       keyOf={({ stay }) => (stay ? `${stay.meterId} ${stay.from}` : 'closing')}
       renderItem={(part) =>
         part.stay ? (
-          <StayCard {...part} currency={bill.currency} onOpenMeter={openerOf(part.stay)} />
+          <StayCard
+            {...part}
+            currency={bill.currency}
+            showsSum={bill.stays.length > 1}
+            onOpenMeter={openerOf(part.stay)}
+          />
         ) : (
           <Closing {...part} bill={bill} />
         )

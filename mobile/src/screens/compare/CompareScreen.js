@@ -1,5 +1,6 @@
 import { useReducer } from 'react';
 import { useSites } from '../../entities/site/queries';
+import { NO_SITES } from '../../entities/site/siteLooks';
 import { AddSeries } from '../../features/compare/AddSeries';
 import {
   changeComparison,
@@ -72,7 +73,7 @@ export function CompareScreen() {
   if (hasDataToShow(sites) && sites.data.length > 0) return <Comparison sites={sites} />;
   return (
     <QueryScreen query={sites} loading="Loading your sites…">
-      {() => <EmptyState icon="business" title="No sites yet." />}
+      {() => <EmptyState {...NO_SITES} />}
     </QueryScreen>
   );
 }

@@ -1,17 +1,9 @@
-import { SITE_ICONS } from '../../entities/site/siteLooks';
+import { NO_SITES, SITE_ICONS } from '../../entities/site/siteLooks';
 import { PlaceRow } from '../../features/liveFigures/PlaceRow';
 import { useDashboard } from '../../features/liveFigures/queries';
 import { PlacePage } from './PlacePage';
 
-const SITES = {
-  key: 'sites',
-  title: 'Sites',
-  empty: {
-    icon: 'business-outline',
-    title: 'No sites yet.',
-    message: 'They appear here once they have been added with “emc setup”.',
-  },
-};
+const SITES = { key: 'sites', title: 'Sites', empty: NO_SITES };
 
 export function DashboardScreen({ navigation }) {
   const search = () => navigation.navigate('MeterSearch');

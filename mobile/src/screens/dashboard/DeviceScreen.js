@@ -1,3 +1,4 @@
+import { CORRECTIONS } from '../../entities/meter/corrections';
 import { usePresentMeter } from '../../entities/meter/presence';
 import { useMeter } from '../../entities/meter/queries';
 import { DayChart } from '../../features/meterDetail/DayChart';
@@ -8,12 +9,6 @@ import { useMeterActivity } from '../../features/meterDetail/queries';
 import { RecentEvents } from '../../features/meterDetail/RecentEvents';
 import { openScreen } from '../../shared/navigation/navigationRef';
 import { Button, QueryScreen, QueryView, Section } from '../../shared/ui';
-
-const CORRECTIONS = [
-  { screen: 'HandRead', icon: 'create-outline', label: 'Enter a hand read' },
-  { screen: 'MeterSwap', icon: 'swap-horizontal', label: 'Record a meter swap' },
-  { screen: 'Occupancy', icon: 'people-outline', label: 'Move a tenant in or out' },
-];
 
 function Device({ fetched, activity, navigation }) {
   const meter = usePresentMeter(fetched);
@@ -47,7 +42,7 @@ function Device({ fetched, activity, navigation }) {
         </Section>
       )}
       <Section title="Actions">
-        {CORRECTIONS.map(({ screen, ...button }) => (
+        {Object.entries(CORRECTIONS).map(([screen, button]) => (
           <Button key={screen} variant="outline" {...button} onPress={() => open(screen)} />
         ))}
       </Section>

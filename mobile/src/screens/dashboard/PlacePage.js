@@ -8,7 +8,7 @@ import { hasDataToShow } from '../../shared/ui/QueryView';
  * The page of every level: its figures, what needs attention in it, and its `parts`. A level whose
  * parts are meters gives no `whereIs`, as its list already starts with those that need attention.
  */
-export function PlacePage({ query, scope, whereIs, within, parts, extra, ...list }) {
+export function PlacePage({ query, scope, whereIs, within, parts, ...list }) {
   const navigation = useNavigation();
   const place = hasDataToShow(query) ? query.data : undefined;
   const items = place?.[parts.key];
@@ -24,8 +24,7 @@ export function PlacePage({ query, scope, whereIs, within, parts, extra, ...list
           onSeeAll={() => navigation.navigate('Attention', scope)}
         />
       )}
-      {extra?.(place)}
-      <Section title={parts.title} />
+      <Section title={parts.title} action={parts.action} />
     </>
   );
   return (

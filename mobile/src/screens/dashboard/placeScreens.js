@@ -1,10 +1,9 @@
 import { FloorMeterRow } from '../../features/liveFigures/FloorMeterRow';
 import { PlaceRow } from '../../features/liveFigures/PlaceRow';
 import { usePlace } from '../../features/liveFigures/queries';
-import { Button } from '../../shared/ui';
 import { PlacePage } from './PlacePage';
 
-const empty = { icon: 'speedometer-outline', title: 'No meters here yet.' };
+const empty = { icon: 'speedometer', title: 'No meters here yet.' };
 
 const rowsOpening = (navigation, screen, icon) =>
   function renderPlace(place) {
@@ -40,18 +39,18 @@ export function BuildingScreen({ navigation, route: { params } }) {
 }
 
 export function FloorScreen({ navigation, route: { params } }) {
-  const openPlan = () => navigation.navigate('FloorPlan', { floorId: params.id });
+  const query = usePlace('floor', params.id);
+  const action = Boolean(query.data?.planImageUrl) && {
+    icon: 'map-outline',
+    label: 'Floor plan',
+    onPress: () => navigation.navigate('FloorPlan', { floorId: params.id }),
+  };
   return (
     <PlacePage
-      query={usePlace('floor', params.id)}
+      query={query}
       title={params.name}
       within={(floor) => `${floor.siteName} • ${floor.buildingName}`}
-      parts={{ key: 'meters', title: 'Meters', empty }}
-      extra={(floor) =>
-        floor.planImageUrl && (
-          <Button variant="outline" icon="map-outline" label="Floor plan" onPress={openPlan} />
-        )
-      }
+      parts={{ key: 'meters', title: 'Meters', empty, action }}
       renderItem={(meter) => (
         <FloorMeterRow
           meter={meter}

@@ -6,7 +6,7 @@ import { useOnline } from '../../shared/api/connection';
 import { Button, ListScreen } from '../../shared/ui';
 
 const VACANT = {
-  icon: 'people-outline',
+  icon: 'people',
   title: 'No tenant yet.',
   message: "Nobody pays for this meter's use until you move someone in.",
 };

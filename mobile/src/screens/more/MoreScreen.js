@@ -1,7 +1,5 @@
-import { SignOutButton } from '../../features/signOut/SignOutButton';
-import { SecurityRows } from '../../features/unlockMethod/SecurityRows';
-import { useUser } from '../../shared/auth';
-import { Card, DetailHeader, ListRow, Screen, Section } from '../../shared/ui';
+import { ListRow } from '../../shared/ui';
+import { AccountPage } from '../account/AccountPage';
 
 const PAGES = {
   SystemHealth: { icon: 'pulse', title: 'System health', subtitle: 'Gateways and data lag' },
@@ -14,19 +12,11 @@ const PAGES = {
 };
 
 export function MoreScreen({ navigation }) {
-  const user = useUser();
   return (
-    <Screen>
-      <Card>
-        <DetailHeader icon="person" title={user.name} subtitle={user.organisation.name} />
-      </Card>
+    <AccountPage>
       {Object.entries(PAGES).map(([name, page]) => (
         <ListRow key={name} {...page} onPress={() => navigation.navigate(name)} />
       ))}
-      <Section title="Security">
-        <SecurityRows />
-        <SignOutButton />
-      </Section>
-    </Screen>
+    </AccountPage>
   );
 }

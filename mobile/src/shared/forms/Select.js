@@ -8,7 +8,7 @@ import { Labelled } from './Labelled';
 const NOTHING = 'nothing';
 
 /** The platform's own picker, for a short list. */
-export function Select({ label, hint, error, options, value, onChange, placeholder, disabled }) {
+export function Select({ label, hint, error, options, value, onChange }) {
   const input = useInputStyles();
   const { colors, dark } = useTheme();
   const text = StyleSheet.flatten([input.text, styles.text]);
@@ -21,12 +21,11 @@ export function Select({ label, hint, error, options, value, onChange, placehold
         <PickerSelect
           items={items}
           value={chosen?.value ?? NOTHING}
-          placeholder={chosen ? {} : { label: placeholder ?? 'Choose…', value: NOTHING }}
+          placeholder={chosen ? {} : { label: 'Choose…', value: NOTHING }}
           onValueChange={(position) => {
             const option = options[position];
             if (option && option.value !== value) onChange(option.value);
           }}
-          disabled={disabled}
           darkTheme={dark}
           useNativeAndroidPickerStyle={false}
           fixAndroidTouchableBug

@@ -1,5 +1,4 @@
 import { useController } from 'react-hook-form';
-import { Platform } from 'react-native';
 import { SegmentedControl, SwitchRow } from '../ui';
 import { Labelled, TextBox } from './Labelled';
 import { PasswordBox } from './PasswordBox';
@@ -26,13 +25,11 @@ export function TextField({ form, name, box: Box = TextBox, ...input }) {
 
 export const PasswordField = (props) => <TextField box={PasswordBox} {...props} />;
 
-// Only Android's number pad has a minus sign.
-const SIGNED_KEYS = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
-
 /** Holds text. The schema's `typedNumber` turns it into a number. */
-export function NumberField({ signed, integer, ...props }) {
-  const unsignedKeys = integer ? 'number-pad' : 'decimal-pad';
-  return <TextField keyboardType={signed ? SIGNED_KEYS : unsignedKeys} maxLength={24} {...props} />;
+export function NumberField({ integer, ...props }) {
+  return (
+    <TextField keyboardType={integer ? 'number-pad' : 'decimal-pad'} maxLength={24} {...props} />
+  );
 }
 
 export function SelectField({ form, name, ...props }) {

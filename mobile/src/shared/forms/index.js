@@ -7,6 +7,7 @@ export {
   TextField,
 } from './fields';
 export { FormScreen } from './FormScreen';
-export { Labelled, TextBox } from './Labelled';
+export { Labelled } from './Labelled';
+export { RemoveButton } from './RemoveButton';
 export { Select } from './Select';
 export { useSchemaForm } from './useSchemaForm';

@@ -24,6 +24,7 @@ export function Button({
   busy = false,
   disabled = false,
   compact = false,
+  grows = false,
   style,
   ...props
 }) {
@@ -36,6 +37,7 @@ export function Button({
       style={[
         styles.button,
         compact && styles.compact,
+        grows && styles.grows,
         { backgroundColor: fill, borderColor: edge },
         style,
       ]}
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   compact: { minHeight: TOUCH_TARGET, paddingHorizontal: space.between, gap: space.tight },
+  grows: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1 },
   iconButton: { ...centred, width: TOUCH_TARGET, height: TOUCH_TARGET },
 });

@@ -36,19 +36,8 @@ export function ConfirmDialog() {
             {message ? <Text tone="neutral">{message}</Text> : null}
           </Stack>
           <View style={styles.buttons}>
-            <Button
-              variant="outline"
-              tone="neutral"
-              label={cancelLabel}
-              onPress={decline}
-              style={styles.button}
-            />
-            <Button
-              tone={tone}
-              label={confirmLabel}
-              onPress={() => answerQuestion(true)}
-              style={styles.button}
-            />
+            <Button variant="outline" tone="neutral" label={cancelLabel} onPress={decline} grows />
+            <Button tone={tone} label={confirmLabel} onPress={() => answerQuestion(true)} grows />
           </View>
         </View>
       </ScrollView>
@@ -68,5 +57,4 @@ const useStyles = themedStyles(({ colors, dark }) => ({
     backgroundColor: dark ? colors.card : colors.page,
   },
   buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.snug },
-  button: { flexGrow: 1, flexShrink: 1 },
 }));

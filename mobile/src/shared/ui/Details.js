@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { space, themedStyles } from '../theme';
 import { IconBadge } from './Icon';
 import { Row } from './Layout';
-import { Subtitle } from './ListRow';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 
 export function DetailHeader({ icon, tone, title, subtitle, status }) {

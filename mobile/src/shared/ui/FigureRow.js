@@ -1,41 +1,49 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../theme';
 import { Card } from './Card';
 import { IconBadge } from './Icon';
-import { Row } from './Layout';
-import { Subtitle } from './ListRow';
+import { Row, Stack } from './Layout';
 import { StatusDot } from './Status';
+import { Subtitle } from './Subtitle';
 import { tabular, Text } from './Text';
 import { useCramped } from './useCramped';
 
-/** A row for something measured: its `status` under its name, and a `figure` over a lesser one. */
+/** A row for something measured: its `figure` beside its name, and a `lesser` one beside its `status`. */
 export function FigureRow({ icon, title, subtitle, status, figure, lesser, children, ...card }) {
   const cramped = useCramped();
-  const figures = Boolean(figure || lesser) && (
-    <View style={cramped ? styles.below : styles.beside}>
-      {figure ? (
-        <Text variant="strong" style={tabular}>
-          {figure}
-        </Text>
-      ) : null}
-      {lesser ? (
-        <Text variant="secondary" style={tabular}>
-          {lesser}
-        </Text>
-      ) : null}
-    </View>
+  const main = Boolean(figure) && (
+    <Text variant="strong" style={tabular}>
+      {figure}
+    </Text>
+  );
+  const second = Boolean(lesser) && (
+    <Text variant="secondary" style={tabular}>
+      {lesser}
+    </Text>
   );
   return (
     <Card {...card}>
       <Row gap="between">
         <IconBadge icon={icon} size={cramped ? 40 : 50} />
-        <View style={styles.words}>
-          <Text variant="strong">{title}</Text>
+        <Stack gap={2} style={styles.fills}>
+          <Row spread style={styles.line}>
+            <Text variant="strong" style={styles.fills}>
+              {title}
+            </Text>
+            {!cramped && main}
+          </Row>
           <Subtitle parts={subtitle} />
-          <StatusDot {...status} />
-          {cramped && figures}
-        </View>
-        {!cramped && figures}
+          <Row spread style={styles.line}>
+            <StatusDot {...status} />
+            {!cramped && second}
+          </Row>
+          {cramped && (main || second) && (
+            <Row wrap style={styles.below}>
+              {main}
+              {second}
+            </Row>
+          )}
+        </Stack>
       </Row>
       {children}
     </Card>
@@ -43,7 +51,7 @@ export function FigureRow({ icon, title, subtitle, status, figure, lesser, child
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1, gap: 2 },
-  beside: { alignItems: 'flex-end', gap: 2, maxWidth: '40%' },
-  below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.between },
+  fills: { flex: 1 },
+  line: { alignItems: 'flex-start' },
+  below: { rowGap: 0, columnGap: space.between },
 });

@@ -1,28 +1,13 @@
-import { View } from 'react-native';
-import { space, themedStyles } from '../theme';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme';
 import { Card } from './Card';
 import { Icon, IconBadge } from './Icon';
 import { Row } from './Layout';
+import { Subtitle } from './Subtitle';
 import { tabular, Text } from './Text';
 import { useCramped } from './useCramped';
 
-export function Subtitle({ parts }) {
-  const text = [parts].flat().filter(Boolean).join(' • ');
-  return text ? <Text variant="secondary">{text}</Text> : null;
-}
-
-export function ListRow({
-  icon,
-  tone,
-  title,
-  subtitle,
-  value,
-  right,
-  selected,
-  children,
-  ...card
-}) {
-  const styles = useStyles();
+export function ListRow({ icon, tone, title, subtitle, value, right, children, ...card }) {
   const cramped = useCramped();
   const aside = (value != null || Boolean(right)) && (
     <View style={cramped ? styles.below : styles.beside}>
@@ -35,7 +20,7 @@ export function ListRow({
     </View>
   );
   return (
-    <Card style={selected && styles.selected} {...card}>
+    <Card {...card}>
       <Row gap="between">
         {icon && <IconBadge icon={icon} tone={tone} size={cramped ? 40 : 50} />}
         <View style={styles.words}>
@@ -44,16 +29,14 @@ export function ListRow({
           {cramped && aside}
         </View>
         {!cramped && aside}
-        {selected && <Icon name="checkmark-circle" tone="brand" size={24} />}
-        {card.onPress && !selected && (cramped || !aside) && <Icon name="chevron-forward" />}
+        {card.onPress && (cramped || !aside) && <Icon name="chevron-forward" />}
       </Row>
       {children}
     </Card>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  selected: { borderColor: colors.brand },
+const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
   beside: { alignItems: 'flex-end', gap: 4, maxWidth: '45%' },
   below: {
@@ -63,4 +46,4 @@ const useStyles = themedStyles(({ colors }) => ({
     gap: space.snug,
     marginTop: 4,
   },
-}));
+});

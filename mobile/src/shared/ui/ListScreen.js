@@ -3,6 +3,7 @@ import { Stack } from './Layout';
 import { hasDataToShow, NoData, RefreshFailure } from './QueryView';
 import { pageContent, ScreenFrame } from './ScreenFrame';
 import { scrolling } from './scrolling';
+import { SearchField } from './SearchField';
 import { EmptyState, LoadingState } from './States';
 import { useRefresh } from './useRefresh';
 
@@ -13,6 +14,7 @@ export function ListScreen({
   items,
   renderItem,
   keyOf = idOf,
+  search,
   header,
   empty,
   loading,
@@ -35,8 +37,14 @@ export function ListScreen({
     }
   };
   return (
-    <ScreenFrame {...frame} refreshAction={refreshAction}>
+    <ScreenFrame
+      {...frame}
+      refreshAction={refreshAction}
+      pinned={search && <SearchField {...search.field} />}
+    >
       <FlatList
+        // What a new search finds is shown from its top.
+        key={search?.text}
         {...scrolling}
         data={ready ? (items ?? query.data.items ?? query.data) : []}
         renderItem={({ item, index }) => renderItem(item, index)}

@@ -53,7 +53,15 @@ function StackHeader({ navigation, title, actions }) {
 }
 
 /** What every page has around its scrolling part: header, offline banner, safe areas and footer. */
-export function ScreenFrame({ title, actions = [], refreshAction, footer, query, children }) {
+export function ScreenFrame({
+  title,
+  actions = [],
+  refreshAction,
+  pinned,
+  footer,
+  query,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { kind, name, navigation } = useContext(ScreenHost);
@@ -67,6 +75,7 @@ export function ScreenFrame({ title, actions = [], refreshAction, footer, query,
       {kind === 'stack' && <StackHeader navigation={navigation} {...header} />}
       {kind === 'tab' && <TitleBar {...header} />}
       {kind !== 'none' && <OfflineBanner query={query} />}
+      {pinned && <View style={styles.pinned}>{pinned}</View>}
       <KeyboardSafe>
         {children}
         {footer ? (
@@ -91,6 +100,7 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingRight: 10,
   },
   title: { flex: 1 },
+  pinned: { ...column, paddingHorizontal: space.screen, paddingVertical: space.tight },
   footer: { borderTopWidth: 1, borderTopColor: colors.border },
   footerContent: { ...column, paddingHorizontal: space.screen, paddingVertical: space.between },
 }));

@@ -3,7 +3,7 @@ import { radius, space, themedStyles, TOUCH_TARGET } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function SegmentedControl({ label, options, value, onChange, disabled }) {
+export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -14,7 +14,6 @@ export function SegmentedControl({ label, options, value, onChange, disabled }) 
             key={option.value}
             role="radio"
             aria-checked={chosen}
-            disabled={disabled}
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles.chosen]}
           >

@@ -16,17 +16,15 @@ export function StatusPill({ tone = 'neutral', label, icon }) {
   );
 }
 
-/** Colour alone says nothing to some readers, so give a label or set words beside it. */
 export function StatusDot({ tone = 'neutral', label }) {
   const { mark } = useTheme().tones[tone];
   return (
     <Row gap="tight" style={styles.shrinks}>
       <View style={[styles.dot, { backgroundColor: mark }]} />
-      {label ? (
-        <Text variant="secondary" tone={tone} style={styles.shrinks}>
-          {label}
-        </Text>
-      ) : null}
+
+      <Text variant="secondary" tone={tone} style={styles.shrinks}>
+        {label}
+      </Text>
     </Row>
   );
 }

@@ -4,6 +4,9 @@ import { fonts, themedStyles, useTheme } from '../theme';
 // Headings are large already, so they grow less with the system's text size.
 const GROWTH_LIMITS = { display: 1.4, title: 1.4, section: 1.6 };
 
+/** For figures that line up in a column. Not for prose: Inter's tabular set also widens hyphens. */
+export const tabular = { fontVariant: ['tabular-nums'] };
+
 export function Text({ variant = 'body', tone, color, center, style, ...props }) {
   const styles = useStyles();
   const { tones } = useTheme();
@@ -24,10 +27,9 @@ const useStyles = themedStyles(({ colors }) => {
     lineHeight,
     color,
   });
-  const figures = { fontVariant: ['tabular-nums'] };
   return {
-    display: { ...type(fonts.bold, 32, 40), ...figures, letterSpacing: -0.6 },
-    title: { ...type(fonts.bold, 28, 34), ...figures, letterSpacing: -0.5 },
+    display: { ...type(fonts.bold, 32, 40), ...tabular, letterSpacing: -0.6 },
+    title: { ...type(fonts.bold, 28, 34), ...tabular, letterSpacing: -0.5 },
     section: { ...type(fonts.bold, 20, 26), letterSpacing: -0.2 },
     strong: type(fonts.semibold, 16, 22),
     body: type(fonts.regular, 16, 22),
@@ -37,6 +39,3 @@ const useStyles = themedStyles(({ colors }) => {
     center: { textAlign: 'center' },
   };
 });
-
-/** For figures that line up in a column. Not for prose: Inter's tabular set also widens hyphens. */
-export const tabular = { fontVariant: ['tabular-nums'] };
