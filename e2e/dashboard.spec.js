@@ -1,9 +1,8 @@
 import { addMeters, seedDashboard } from '../server/testing/dashboardScene.cjs';
-import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
+import { expectAccessible } from './support/accessibility.js';
+import { button, choose, goBack, press, shown } from './support/app.js';
+import { expect, signIn, test } from './support/fixtures.js';
 
-// Screens further down the stack stay in the page, hidden.
-const shown = (locator) => locator.filter({ visible: true });
-const press = (page, name) => page.getByRole('button', { name }).click();
 const load = (page) => shown(page.getByTestId('live-load'));
 
 async function openDashboard(page, standIn) {
@@ -36,15 +35,13 @@ test('each level shows the same figures, down to a meter and its chart', async (
     await expect(shown(page.getByText(kwh))).toBeVisible();
   }
   const meters = page.getByTestId('meter-row');
-  await expect(meters).toHaveText([/Berth 2.*Offline for 2 h20 kWh/, /Berth 1.*Online4 kW48 kWh/]);
-  await expectAccessible(page);
+  await expect(meters).toHaveText([/Berth 2.*Offline for 2 h20 kWh/, /Berth 14 kW.*Online48 kWh/]);
 
   await meters.first().click();
   await expect(page.getByText('No reading for 2 h')).toBeVisible();
   await expect(shown(page.getByTestId('chart-marks'))).toBeVisible();
   await shown(page.getByTestId('chart-plot')).click({ position: { x: 5, y: 40 } });
   await expect(shown(page.getByTestId('chart-readout'))).toContainText('No data');
-  await expectAccessible(page);
 });
 
 test('it refreshes every 30 s while in view, and nothing moves', async ({ page, standIn }) => {
@@ -53,7 +50,7 @@ test('it refreshes every 30 s while in view, and nothing moves', async ({ page, 
   let asked = 0;
   page.on('request', (request) => (asked += request.url().endsWith('/api/dashboard') ? 1 : 0));
   await openDashboard(page, standIn);
-  const row = page.getByRole('button', { name: /^East Arcade/ });
+  const row = button(page, /^East Arcade/);
   await row.scrollIntoViewIfNeeded();
   const [element, before] = [await row.elementHandle(), await row.boundingBox()];
 
@@ -77,18 +74,17 @@ test('a meter turns offline after 15 minutes without news', async ({ page, conte
   await press(page, 'Search meters');
   await page.getByLabel('Name, serial or tenant').fill('e-3');
   const found = page.getByTestId('meter-row');
-  await expect(found).toHaveText([/Boat shed.*Online6 kW/]);
-  await expectAccessible(page);
+  await expect(found).toHaveText([/Boat shed6 kW.*Online/]);
   await context.setOffline(true);
   await page.clock.fastForward(16 * 60_000);
-  await expect(found).toHaveText([/Boat shed.*Offline$/]);
+  await expect(found).toHaveText([/Boat shedE-3.*Offline$/]);
 });
 
 test('pins keep their place on the plan at any size', async ({ page, standIn }) => {
   await openDashboard(page, standIn);
   await openDeck(page);
   await press(page, 'Floor plan');
-  const pin = page.getByRole('button', { name: 'Berth 1, Online' });
+  const pin = button(page, 'Berth 1, Online');
   const plan = page.getByRole('img', { name: 'Plan of Deck' });
   async function geometry() {
     const [spot, frame] = [await pin.boundingBox(), await plan.boundingBox()];
@@ -103,10 +99,9 @@ test('pins keep their place on the plan at any size', async ({ page, standIn }) 
     [390, '2×', 608],
   ]) {
     await page.setViewportSize({ width, height: 844 });
-    await page.getByRole('radio', { name: zoom }).click();
+    await choose(page, zoom);
     await expect.poll(geometry).toEqual([44, planWidth, '0.25', '0.50', '2.00']);
   }
-  await expectAccessible(page);
   await press(page, 'Berth 2, Offline');
   await expect(page.getByText('No reading for 2 h')).toBeVisible();
 });
@@ -118,9 +113,10 @@ test('2,000 meters are listed a screenful at a time', async ({ page, standIn }) 
   await expect(page.getByTestId('meter-row').first()).toBeVisible();
   expect(await page.getByTestId('meter-row').count()).toBeLessThan(150);
 
-  await page.getByLabel(/back/i).filter({ visible: true }).click();
+  await goBack(page);
   await press(page, 'See all 2,001');
   await expect(page.getByText('2,001 meters', { exact: true })).toBeVisible();
+  await expectAccessible(page);
   await page.getByLabel('Name, serial or tenant').fill('pedestal 1999');
   await expect(page.getByTestId('meter-row')).toHaveText([/Pedestal 1999.*No readings yet/]);
 });

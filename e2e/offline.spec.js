@@ -1,12 +1,14 @@
 import { seedSmallMarina } from '../server/testing/smallMarina.cjs';
-import { expect, expectAccessible, openInvitation, signIn, test } from './support/fixtures.js';
+import { expectAccessible } from './support/accessibility.js';
+import { button, openTab, press } from './support/app.js';
+import { expect, openInvitation, signIn, test } from './support/fixtures.js';
 import { choosePassword, unlockWith } from './support/unlock.js';
 
 const PASSWORD = 'harbour-light';
 
-const site = (page) => page.getByRole('button', { name: /North Marina/ }).first();
+const site = (page) => button(page, /North Marina/).first();
 const banner = (page) => page.getByText(/^Offline – data from \d\d:\d\d/).filter({ visible: true });
-const refresh = (page) => page.getByRole('button', { name: 'Refresh' }).click();
+const refresh = (page) => press(page, 'Refresh');
 
 // The cache is sealed, so only its size can tell that it has been written.
 const storedLength = (page) =>
@@ -15,8 +17,8 @@ const storedLength = (page) =>
   );
 
 async function openRun(page) {
-  await page.getByRole('tab', { name: 'Billing' }).click();
-  await page.getByRole('button', { name: /February 2026/ }).click();
+  await openTab(page, 'Billing');
+  await press(page, /February 2026/);
 }
 
 test('acceptance 10: offline cache', async ({ page, standIn }) => {
@@ -29,7 +31,7 @@ test('acceptance 10: offline cache', async ({ page, standIn }) => {
   await choosePassword(page, PASSWORD);
   await expect(site(page)).toBeVisible();
   await openRun(page);
-  const publish = page.getByRole('button', { name: 'Publish', exact: true });
+  const publish = button(page, 'Publish');
   await expect(publish).toBeEnabled();
   await page.clock.fastForward(1000);
   await expect.poll(() => storedLength(page)).toBeGreaterThan(5000);
@@ -40,8 +42,8 @@ test('acceptance 10: offline cache', async ({ page, standIn }) => {
   await expect(site(page)).toBeVisible();
   await expect(banner(page)).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('tab', { name: 'Billing' }).click();
-  await expect(page.getByRole('button', { name: 'New run' })).toBeDisabled();
+  await openTab(page, 'Billing');
+  await expect(button(page, 'New run')).toBeDisabled();
   await openRun(page);
   await expect(publish).toBeDisabled();
 
@@ -73,7 +75,8 @@ test('the dashboard meets a 401, a 5xx, a timeout and a 403', async ({ page, sta
   await refresh(page);
   await expect(page.getByText('The server had a problem. Try again.')).toBeVisible();
   await expect(site(page)).toBeVisible();
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await expectAccessible(page);
+  await press(page, 'Try again');
   await expect(page.getByText('Could not refresh')).toBeHidden();
 
   await standIn.setFault({ path, delayMs: 60_000 });
@@ -88,4 +91,5 @@ test('the dashboard meets a 401, a 5xx, a timeout and a 403', async ({ page, sta
   await refresh(page);
   await expect(page.getByText('No access assigned. Contact your site operator.')).toBeVisible();
   await expect(site(page)).toBeHidden();
+  await expectAccessible(page);
 });

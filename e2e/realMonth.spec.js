@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { createInstallation } from '../server/testing/installation.js';
-import { button, openTab, takeStep } from './support/billing.js';
+import { button, openTab, press, takeStep } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
 const METER_DATA = fileURLToPath(new URL('../../shared/meter-data', import.meta.url));
@@ -57,17 +57,17 @@ test('real meter exports become a sent bill, from an empty data folder', async (
     const { code } = await emc('invite', email, '--name', 'Sam Example', ...options);
     const page = await context.newPage();
     await page.goto(`${url}/#invite=${code}`);
-    await button(page, 'Skip for now').click();
+    await press(page, 'Skip for now');
     return page;
   }
 
   const operator = await invited('operator@estate.example', '--role', 'operator');
   await expect(button(operator, /West Campus/).first()).toBeVisible();
   await openTab(operator, 'Billing');
-  await button(operator, 'New run').click();
+  await press(operator, 'New run');
   await operator.getByLabel('Month', { exact: true }).selectOption({ label: 'March' });
   await operator.getByLabel('Year', { exact: true }).selectOption({ label: '2019' });
-  await button(operator, 'Calculate March 2019').click();
+  await press(operator, 'Calculate March 2019');
   await takeStep(operator, 'Approve');
   await takeStep(operator, 'Publish');
   await takeStep(operator, 'Send', '2 bills');
@@ -76,7 +76,7 @@ test('real meter exports become a sent bill, from an empty data folder', async (
   const tenant = await invited('b0@estate.example', '--role', 'tenant', '--tenant', 'b0');
   await openTab(tenant, 'Bills');
   await expect(button(tenant, /£/)).toHaveText([/March 2019.*£5,220\.23/]);
-  await button(tenant, /March 2019/).click();
+  await press(tenant, /March 2019/);
   await expect(tenant.getByTestId('bill-total')).toHaveText('£5,220.23');
   await expect(tenant.getByText('20,840.9 kWh × £0.25')).toBeVisible();
   await expect(tenant.locator('body')).not.toContainText(/Building One|b1/i);

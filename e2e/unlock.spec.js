@@ -1,11 +1,12 @@
 import { harbour } from '../server/testing/harbour.js';
-import { expect, expectAccessible, openInvitation, signIn, test } from './support/fixtures.js';
+import { expectAccessible } from './support/accessibility.js';
+import { openTab, press, takeStep } from './support/app.js';
+import { expect, openInvitation, signIn, test } from './support/fixtures.js';
 import { choosePassword, unlockWith } from './support/unlock.js';
 
 const PASSWORD = 'tide-table';
 const WELCOME = 'Accounts are created by your organisation.';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const dashboard = (page) => page.getByRole('tab', { name: 'Dashboard' });
 const stored = (page) => page.evaluate(() => Object.entries(localStorage));
 
@@ -23,7 +24,7 @@ async function signInWithLock(page, standIn) {
 async function fillHostedPage(page, { email, password }) {
   await page.getByLabel('Email').fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
-  await button(page, 'Sign in').click();
+  await press(page, 'Sign in');
 }
 
 const setVisibility = (page, state) =>
@@ -45,7 +46,7 @@ test('acceptance 1: invitation sign-in', async ({ page, standIn }) => {
   expect(page.url()).toBe(`${standIn.url}/`);
   await expectEntryAccessible(page);
 
-  await button(page, 'Skip for now').click();
+  await press(page, 'Skip for now');
   await expect(dashboard(page)).toBeVisible();
   expect(await stored(page)).toEqual([]);
   await page.reload();
@@ -62,7 +63,7 @@ test('acceptance 2: expired invitation', async ({ page, standIn, request }) => {
   ).toBeVisible();
   await expectEntryAccessible(page);
 
-  await button(page, 'Sign in normally').click();
+  await press(page, 'Sign in normally');
   await fillHostedPage(page, await standIn.setPassword('tenant', 'a long password'));
   await expect(page.getByRole('heading', { name: 'Set up unlock' })).toBeVisible();
   expect(page.url()).toBe(`${standIn.url}/`);
@@ -83,6 +84,19 @@ test('acceptance 3: unlock lockout', async ({ page, standIn }) => {
 
   await expect(page.getByText(WELCOME)).toBeVisible();
   expect(await stored(page)).toEqual([]);
+});
+
+test('someone with no role is told so, and is asked before an invitation replaces them', async ({
+  page,
+  standIn,
+}) => {
+  await openInvitation(page, standIn, { role: null });
+  await expect(page.getByText('No access assigned. Contact your site operator.')).toBeVisible();
+  await expectEntryAccessible(page);
+
+  await openInvitation(page, standIn, 'operator');
+  await expect(page.getByRole('heading', { name: 'Switch account?' })).toBeVisible();
+  await expectEntryAccessible(page);
 });
 
 test('a tab hidden for five minutes locks, and unlocks offline', async ({ page, standIn }) => {
@@ -112,7 +126,7 @@ test('two tabs share a session through its renewals', async ({ page, context, st
 
   await standIn.advanceClock(16 * 60_000);
   const renewal = page.waitForResponse('**/auth/refresh');
-  await page.getByRole('tab', { name: 'Billing' }).click();
+  await openTab(page, 'Billing');
   expect((await renewal).status()).toBe(200);
 });
 
@@ -122,21 +136,20 @@ test('an organisation password set in the app works on the hosted page', async (
 }) => {
   const { email } = await standIn.invite('tenant');
   await signIn(page, standIn, 'tenant');
-  await page.getByRole('tab', { name: 'Account' }).click();
-  await page.getByRole('button', { name: 'Organisation password' }).click();
+  await openTab(page, 'Account');
+  await press(page, /^Organisation password/);
   await page.getByLabel('New password').fill('a long password');
   await page.getByLabel('Repeat password').fill('a long password');
   await expectAccessible(page);
-  await button(page, 'Save password').click();
-  await button(page, 'Sign out').click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await press(page, 'Save password');
+  await takeStep(page, 'Sign out');
 
-  await button(page, 'Sign in').click();
+  await press(page, 'Sign in');
   await page.getByLabel('Email').waitFor();
   await page.goBack();
-  await button(page, 'Sign in').click();
+  await press(page, 'Sign in');
   await fillHostedPage(page, { email, password: 'a long password' });
-  await button(page, 'Skip for now').click();
+  await press(page, 'Skip for now');
   await expect(page.getByRole('tab', { name: 'Usage' })).toBeVisible();
 });
 

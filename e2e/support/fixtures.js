@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { startStandIn } from '../../server/testing/standIn.cjs';
 
@@ -6,25 +5,15 @@ import { startStandIn } from '../../server/testing/standIn.cjs';
 const FAILED_REQUEST = /^Failed to load resource/;
 
 export const test = base.extend({
-  /** What the stand-in starts with, such as `now`. Setting it gives the file a worker of its own. */
-  standInOptions: [{}, { scope: 'worker', option: true }],
-
   workerStandIn: [
-    async ({ standInOptions }, use) => {
-      const standIn = await startStandIn(standInOptions);
+    // Playwright reads a fixture's needs from this pattern.
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, use) => {
+      const standIn = await startStandIn();
       await use(standIn);
       await standIn.stop();
     },
     { scope: 'worker' },
-  ],
-
-  workerDemo: [
-    async ({ standInOptions }, use) => {
-      const standIn = await startStandIn(standInOptions);
-      await use({ ...standIn, ids: await standIn.seedDemo() });
-      await standIn.stop();
-    },
-    { scope: 'worker', timeout: 180_000 },
   ],
 
   /** An empty server for this test alone. */
@@ -32,12 +21,6 @@ export const test = base.extend({
     // Beforehand, since afterwards a page that is still loading would lose its server.
     await workerStandIn.reset();
     await use(workerStandIn);
-  },
-
-  /** The demo organisation, shared between tests. One that changes it seeds its own `standIn`. */
-  async demo({ workerDemo }, use) {
-    await use(workerDemo);
-    await workerDemo.clearFaults();
   },
 
   /** Fails the test on an uncaught error or a console error, unless it matches a pattern pushed here. */
@@ -65,13 +48,4 @@ export async function openInvitation(page, standIn, who) {
 export async function signIn(page, standIn, who) {
   await openInvitation(page, standIn, who);
   await page.getByRole('button', { name: 'Skip for now' }).click();
-}
-
-/** Fails on anything that axe rates serious or critical on the page as it stands. */
-export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const serious = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
-  expect(serious).toEqual([]);
 }

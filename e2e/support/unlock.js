@@ -1,15 +1,16 @@
+import { press } from './app.js';
 import { expect } from './fixtures.js';
 
 /** On Unlock setup, chooses an app password, so that the session outlives a reload. */
 export async function choosePassword(page, password) {
-  await page.getByRole('button', { name: 'Use a password' }).click();
+  await press(page, /^Use a password/);
   await page.getByLabel('App password').fill(password);
   await page.getByLabel('Repeat password').fill(password);
-  await page.getByRole('button', { name: 'Save password' }).click();
+  await press(page, 'Save password');
   await expect(page.getByLabel('Repeat password')).toBeHidden();
 }
 
 export async function unlockWith(page, password) {
   await page.getByLabel('App password').fill(password);
-  await page.getByRole('button', { name: 'Unlock', exact: true }).click();
+  await press(page, 'Unlock');
 }
