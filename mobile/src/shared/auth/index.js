@@ -10,5 +10,5 @@ export { keepsDataOnDevice, openBytes, sealBytes, sealedStorage } from './sealed
 export { useSession, useUser } from './sessionStore';
 export { agree, chooseServer, decline, signIn } from './signIn';
 export { signOut } from './signOut';
-export { currentAccessToken, renewAccessToken, updateUser } from './tokens';
+export { currentAccessToken, renewAccessToken, takeInUser } from './tokens';
 export { proveIdentity, unlock } from './unlock';

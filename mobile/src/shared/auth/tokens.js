@@ -21,7 +21,7 @@ export function holdAccessToken(account, answer) {
 }
 
 /** Takes in a newer record of the signed-in user. A change of role ends the session instead. */
-export async function updateUser(user) {
+export async function takeInUser(user) {
   if (JSON.stringify(user) === JSON.stringify(useSession.getState().user)) return;
   send('RENEWED', { user });
   // On a full disk the older record stays, which still unlocks.
@@ -50,7 +50,7 @@ async function renew(account) {
   await updateSecrets(account);
   assertStillOpen(account);
   holdAccessToken(account, answer);
-  await updateUser(answer.user);
+  await takeInUser(answer.user);
   return answer.access_token;
 }
 
