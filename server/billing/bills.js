@@ -46,14 +46,13 @@ function describeBill(row) {
   };
 }
 
-export const loadUnheldBills = (db, runId) =>
+export const unheldBills = (db, runId) =>
   db
     .selectFrom('bills')
     .select(['id', 'tenantId', 'tenantName', 'number', 'totalCents'])
     .where('runId', '=', runId)
     .where('held', '=', 0)
-    .orderBy('position')
-    .execute();
+    .orderBy('position');
 
 // A bill has a number exactly when it has been issued.
 const onlyIssued = (query) => query.where('sequence', 'is not', null);

@@ -1,3 +1,4 @@
+import { indexBy } from '../support/collections.js';
 import { digest } from './digest.js';
 import { sumOfLines, toCents, withTax } from './pricing/lines.js';
 import { rememberFor } from './remember.js';
@@ -5,21 +6,25 @@ import { figure, lengthIn, measure } from './wording.js';
 
 const digestOfPrices = rememberFor((version) => digest(version.charges));
 
-/** Adds a priced stay to `meters`: by meter id, the figures that explain a change. Money is in cents. */
+/** Adds a priced stay to `meters`: for each, the figures that explain a change. Money is in cents. */
 export function addMakeUp(meters, { meter, spans }) {
-  const { name, unit } = meter;
-  meters[meter.id] ??= {
-    name,
-    unit,
-    days: 0,
-    share: 0,
-    used: 0,
-    prices: '',
-    day: 0,
-    month: 0,
-    use: 0,
-  };
-  const makeUp = meters[meter.id];
+  const { id, name, unit } = meter;
+  // A meter's stays arrive together.
+  if (meters.at(-1)?.id !== id) {
+    meters.push({
+      id,
+      name,
+      unit,
+      days: 0,
+      share: 0,
+      used: 0,
+      prices: '',
+      day: 0,
+      month: 0,
+      use: 0,
+    });
+  }
+  const makeUp = meters.at(-1);
   for (const { dayCount, share, used, version, lines } of spans) {
     makeUp.days += dayCount;
     makeUp.share += share;
@@ -70,9 +75,10 @@ function howUseDiffers(now, before) {
 }
 
 function reasonsFor(now, before) {
-  const meterIds = new Set([...Object.keys(now.meters), ...Object.keys(before.meters)]);
+  const [meters, earlier] = [now, before].map((each) => indexBy(each.meters, ({ id }) => id));
   const causes = [
-    ...[...meterIds].flatMap((id) => causesOnMeter(now.meters[id], before.meters[id])),
+    ...now.meters.flatMap((meter) => causesOnMeter(meter, earlier.get(meter.id))),
+    ...before.meters.flatMap((meter) => (meters.has(meter.id) ? [] : causesOnMeter(null, meter))),
     [
       'adjustments',
       now.other - before.other,

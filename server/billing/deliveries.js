@@ -1,34 +1,59 @@
 import { countOf } from '#rules/formatNumbers';
 import { pageOfArray } from '../http/paging.js';
-import { deliveryReport } from '../notices/deliveryReport.js';
+import { deliveryPatterns, deliveryReport, judgePattern } from '../notices/deliveryReport.js';
 import { retryDeliveries } from '../notices/outbox.js';
 import { toIso } from '../support/calendar.js';
 import { groupBy, indexBy } from '../support/collections.js';
 import { notFound } from '../support/errors.js';
-import { loadUnheldBills } from './bills.js';
+import { unheldBills } from './bills.js';
 import { changeRun, findRun, requireStatus } from './runs.js';
 
 const WORST_FIRST = ['unreached', 'sending', 'unopened', 'reached'];
 
 /** How many of a sent run's bills have each outcome, and how many a retry could help. */
 export async function countDeliveries(db, run) {
-  const report = await deliveryReport(db, run.orgId, run.id);
-  const byOutcome = groupBy(report, (entry) => entry.outcome);
-  return {
-    ...Object.fromEntries(WORST_FIRST.map((each) => [each, byOutcome.get(each)?.length ?? 0])),
-    retryable: report.filter((entry) => entry.retryable).length,
-  };
+  const groups = await db
+    .selectFrom(deliveryPatterns(db, run.orgId, run.id).as('notices'))
+    .select(({ fn }) => ['pattern', fn.countAll().as('count')])
+    .groupBy('pattern')
+    .execute();
+  const counts = Object.fromEntries([...WORST_FIRST, 'retryable'].map((each) => [each, 0]));
+  for (const { pattern, count } of groups) {
+    const { outcome, retryable } = judgePattern(pattern);
+    counts[outcome] += count;
+    if (retryable) counts.retryable += count;
+  }
+  return counts;
+}
+
+/** The run's `{tenantId}` by outcome, each in the order of its bills. */
+async function tenantsByOutcome(db, { orgId, id, period }) {
+  const rows = await db
+    .selectFrom(deliveryPatterns(db, orgId, id).as('notices'))
+    .innerJoin('bills', 'bills.tenantId', 'notices.tenantId')
+    .select(['bills.tenantId', 'pattern'])
+    .where('period', '=', period)
+    .orderBy('position')
+    .execute();
+  const outcomes = new Map(
+    [...new Set(rows.map((row) => row.pattern))].map((pattern) => [
+      pattern,
+      judgePattern(pattern).outcome,
+    ]),
+  );
+  return groupBy(rows, (row) => outcomes.get(row.pattern));
 }
 
 export async function listDeliveries({ db }, { orgId }, runId, { outcome, ...paging }) {
-  await findRun(db, orgId, runId);
-  const report = indexBy(await deliveryReport(db, orgId, runId), (entry) => entry.tenantId);
-  const rank = (bill) => WORST_FIRST.indexOf(report.get(bill.tenantId).outcome);
-  const bills = (await loadUnheldBills(db, runId))
-    .filter((bill) => report.has(bill.tenantId))
-    .filter((bill) => !outcome || report.get(bill.tenantId).outcome === outcome)
-    .sort((a, b) => rank(a) - rank(b));
-  const { items, next } = pageOfArray(bills, paging);
+  const byOutcome = await tenantsByOutcome(db, await findRun(db, orgId, runId));
+  const wanted = (outcome ? [outcome] : WORST_FIRST).flatMap((each) => byOutcome.get(each) ?? []);
+  const { items, next } = pageOfArray(wanted, paging);
+  if (items.length === 0) return { items, next };
+
+  const tenantIds = items.map((row) => row.tenantId);
+  const byTenant = (rows) => indexBy(rows, (row) => row.tenantId);
+  const report = byTenant(await deliveryReport(db, orgId, runId, tenantIds));
+  const bills = byTenant(await unheldBills(db, runId).where('tenantId', 'in', tenantIds).execute());
   const describe = ({ id, tenantId, tenantName, number }) => ({
     ...report.get(tenantId),
     billId: id,
@@ -36,11 +61,11 @@ export async function listDeliveries({ db }, { orgId }, runId, { outcome, ...pag
     number,
     deliveries: report.get(tenantId).deliveries.map((each) => ({ ...each, at: toIso(each.at) })),
   });
-  return { items: items.map(describe), next };
+  return { items: tenantIds.map((id) => describe(bills.get(id))), next };
 }
 
 async function tenantsOfBills(db, runId, billIds) {
-  const bills = indexBy(await loadUnheldBills(db, runId), (bill) => bill.id);
+  const bills = indexBy(await unheldBills(db, runId).execute(), (bill) => bill.id);
   if (billIds.some((id) => !bills.has(id))) throw notFound('Bill');
   return billIds.map((id) => bills.get(id).tenantId);
 }

@@ -3,7 +3,7 @@ import Big from 'big.js';
 import { stringify } from 'csv-stringify/sync';
 import { isIssued } from '#rules/runStates';
 import { chunksOf } from '../support/collections.js';
-import { loadUnheldBills, withDocuments } from './bills.js';
+import { unheldBills, withDocuments } from './bills.js';
 import { findRun, requireVersion } from './runs.js';
 
 // Spreadsheets run a cell that starts like a formula. Numbers are ours, and keep their minus sign.
@@ -45,7 +45,7 @@ const rowsOf = (bill) =>
 export async function exportRun({ db }, { orgId }, runId) {
   const run = await findRun(db, orgId, runId);
   const parts = [stringify([Object.keys(COLUMNS)], { ...FORMAT, bom: true })];
-  for (const items of chunksOf(await loadUnheldBills(db, runId), 200)) {
+  for (const items of chunksOf(await unheldBills(db, runId).execute(), 200)) {
     parts.push(stringify((await withDocuments(db, { items })).items.flatMap(rowsOf), FORMAT));
     await letOthersRun();
   }

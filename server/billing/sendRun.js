@@ -1,7 +1,7 @@
 import { paymentSentence } from '#rules/billWording';
 import { formatPeriod } from '#rules/formatDates';
 import { enqueueNotices } from '../notices/outbox.js';
-import { loadUnheldBills } from './bills.js';
+import { unheldBills } from './bills.js';
 import { takeStep } from './runs.js';
 import { describeRunTotal } from './wording.js';
 
@@ -36,7 +36,7 @@ function noticeOf(run, issuer, bill) {
 export const sendRun = (platform, actor, runId) =>
   takeStep(platform, actor, runId, 'send', async ({ trx, run }) => {
     const issuer = JSON.parse(run.issuer);
-    const bills = await loadUnheldBills(trx, runId);
+    const bills = await unheldBills(trx, runId).execute();
     const notices = bills.map((bill) => noticeOf(run, issuer, bill));
     await enqueueNotices(platform, trx, run.orgId, notices);
     return `Sent ${describeRunTotal(run)}`;

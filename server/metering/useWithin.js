@@ -21,7 +21,7 @@ const isEmpty = (part) => !part || part.from >= part.to;
  * For each `{meter, from, to}`, the day rows of exactly that window. A day that it cuts is derived
  * from the readings themselves, so the windows on either side of a cut add up to the whole day.
  */
-export async function loadUseWithin(db, windows) {
+export async function loadUseWithin(db, windows, loadWholeDays = loadDays) {
   const divided = windows.map((window) => ({ meter: window.meter, ...divide(window), rows: [] }));
 
   const withWholeDays = divided.filter(({ firstDay, endDay }) => firstDay < endDay);
@@ -30,7 +30,7 @@ export async function loadUseWithin(db, windows) {
     (each) => `${each.firstDay} ${each.endDay}`,
   ).values()) {
     const meters = [...new Set(group.map(({ meter }) => meter))];
-    const days = await loadDays(db, meters, group[0].firstDay, group[0].endDay);
+    const days = await loadWholeDays(db, meters, group[0].firstDay, group[0].endDay);
     for (const each of group) each.rows = days.get(each.meter.id);
   }
 

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { groupBy } from '../support/collections.js';
 
 export const OUTCOMES = ['reached', 'sending', 'unopened', 'unreached'];
@@ -31,14 +32,36 @@ function isRetryable(deliveries, outcome) {
   return outcome !== 'reached' && deliveries.some(({ reason }) => reason !== null);
 }
 
-/** For each notice of a batch: who was reached and how, who was not and why. */
-export async function deliveryReport(db, orgId, batch) {
+/** A query of a batch's `tenantId` and `pattern`: its deliveries in short. Thousands share a few. */
+export const deliveryPatterns = (db, orgId, batch) =>
+  db
+    .selectFrom('notices')
+    .select('tenantId')
+    .select(
+      sql`(select string_agg(channel || ' ' || state || case when reason is null then '' else ' why' end, ',')
+        from deliveries where "noticeId" = notices.id)`.as('pattern'),
+    )
+    .where('orgId', '=', orgId)
+    .where('batch', '=', batch);
+
+export function judgePattern(pattern) {
+  const deliveries = pattern.split(',').map((each) => {
+    const [channel, state, reason = null] = each.split(' ');
+    return { channel, state, reason };
+  });
+  const outcome = outcomeOf(deliveries);
+  return { outcome, retryable: isRetryable(deliveries, outcome) };
+}
+
+/** For a batch's notices, or those to `tenantIds`: who was reached and how, who was not and why. */
+export async function deliveryReport(db, orgId, batch, tenantIds) {
   const rows = await db
     .selectFrom('notices')
     .innerJoin('deliveries', 'deliveries.noticeId', 'notices.id')
     .select(['noticeId', 'tenantId', 'data', 'channel', 'label', 'state', 'reason', 'changedAt'])
     .where('orgId', '=', orgId)
     .where('batch', '=', batch)
+    .$if(Boolean(tenantIds), (query) => query.where('tenantId', 'in', tenantIds))
     .orderBy('channel')
     .orderBy('target')
     .execute();

@@ -173,6 +173,18 @@ test('a mistyped price is a large change, though use is the same', async () => {
   );
 });
 
+test("last month's rate is the same from its run as from its readings, late ones included", async () => {
+  const site = await billingSite();
+  await afterMay(10, 20)(site);
+  const june = await site.draft(JUNE);
+  const checksNow = async () => ok(await site.call(june, 'recalculate')).checks;
+  await site.draft('2024-05');
+  assert.deepEqual(kindsOf(june), ['large_change']);
+  assert.deepEqual(await checksNow(), june.checks);
+  await afterMay(20, 20)(site);
+  assert.deepEqual(await checksNow(), []);
+});
+
 test('warnings are acknowledged by name, singly or by group, while they stay the same', async () => {
   const site = await billingSite({
     meters: ['ann', 'bob', 'cat'].map((tenant, index) => meter(`E-${index + 1}`, [stay(tenant)])),

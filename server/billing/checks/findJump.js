@@ -8,12 +8,9 @@ const MOST_BURSTS = 3;
 function rangeOf(days) {
   let lowest = Infinity;
   let highest = 0;
-  for (const { values } of days) {
-    for (let slot = 0; slot < values.length; slot += 1) {
-      const value = values[slot];
-      if (value > highest) highest = value;
-      if (value < lowest && value > 0) lowest = value;
-    }
+  for (const day of days) {
+    lowest = Math.min(lowest, day.lowest);
+    highest = Math.max(highest, day.highest);
   }
   return { lowest, highest };
 }

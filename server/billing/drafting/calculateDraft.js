@@ -9,6 +9,7 @@ import { addAdjustments } from './adjustments.js';
 import { composeBills } from './composeBills.js';
 import { describeStay } from './describeStay.js';
 import { hasEnded, lastIssuedOf, loadApprovedBefore, loadReadingsRevisions } from './inputs.js';
+import { loadLastUse, useOfMonth } from './lookBack.js';
 import { measureMonth } from './measureMonth.js';
 import { Sheets } from './sheets.js';
 import { termsThrough } from './terms.js';
@@ -18,11 +19,13 @@ import { termsThrough } from './terms.js';
  * so that little more than the text to be stored outlives a batch of meters.
  */
 async function billMonth(job, sheets) {
-  const { estate, period } = job;
+  const { db, estate, period } = job;
+  const lastUse = await loadLastUse(db, estate.organisation.id, period);
+  const use = [];
   const totals = new Map();
   const meterChecks = [];
   const bills = new Map();
-  for await (const batch of measureMonth(job, [...estate.meters.values()], period)) {
+  for await (const batch of measureMonth(job, [...estate.meters.values()], period, lastUse)) {
     const tenantIds = [];
     for (const { meter, spans, stays } of batch) {
       if (spans.some((span) => span.days.length > 0)) {
@@ -31,6 +34,7 @@ async function billMonth(job, sheets) {
           spans.reduce((sum, span) => sum + totalOfDays(span.days), 0),
         );
       }
+      use.push(useOfMonth(meter, spans));
       meterChecks.push(...vacantUseChecks(meter, spans));
       for (const stay of stays) {
         const sheet = sheets.of(stay.tenant.id);
@@ -46,6 +50,7 @@ async function billMonth(job, sheets) {
   return {
     bills: [...estate.tenants.keys()].flatMap((id) => bills.get(id) ?? []),
     meterChecks: meterChecks.concat(subMeterChecks(totals)),
+    use: use.filter(Boolean),
   };
 }
 
@@ -92,7 +97,7 @@ export async function calculateDraft(platform, { id: runId, orgId, period }) {
   const sheets = new Sheets(estate, period);
   await addAdjustments(job, approved, sheets);
   for (const entry of entries) sheets.of(entry.tenantId).addEntry(entry, period);
-  const { bills, meterChecks } = await billMonth(job, sheets);
+  const { bills, meterChecks, use } = await billMonth(job, sheets);
 
   const claims = bills.flatMap((bill) => bill.claims);
   const { currency, name, address, taxId, contact, howToPay, paymentDays } = estate.organisation;
@@ -108,7 +113,8 @@ export async function calculateDraft(platform, { id: runId, orgId, period }) {
       claims: Object.fromEntries(approved.map((run) => [run.period, run.claimsRevision])),
       adjusts: [...new Set(claims.map((claim) => claim.period))].filter((each) => each !== period),
     }),
-    terms: JSON.stringify(await termsThrough(estate, period)),
+    terms: JSON.stringify([...(await termsThrough(estate, period))]),
+    use: JSON.stringify(use),
     bills,
     claims,
     checks: inReadingOrder([

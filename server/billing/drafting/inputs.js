@@ -41,8 +41,9 @@ export async function loadWrittenSince(db, orgId, revisions, periods) {
       .select(['meterId', 'period'])
       .where('siteId', '=', siteId)
       .where('revision', '>', seen)
+      .where('period', 'in', periods)
       .execute();
-    written.push(rows.filter((row) => periods.includes(row.period)));
+    written.push(rows);
   }
   return written.flat();
 }

@@ -9,7 +9,7 @@ class Sheet {
   otherLines = [];
   claims = [];
   checks = [];
-  meters = {};
+  meters = [];
 
   constructor(tenant, stayCount) {
     this.tenant = tenant;

@@ -4,7 +4,7 @@ import { chunksOf, indexBy } from '../../support/collections.js';
 import { refreshTotals } from '../runs.js';
 import { draftClaimRow } from './claims.js';
 
-const REPLACED = ['runChecks', 'claims', 'billDocuments', 'bills', 'runTerms'];
+const REPLACED = ['runChecks', 'claims', 'billDocuments', 'bills', 'runMeters'];
 const ROWS_AT_ONCE = 512;
 
 async function insertInTurns(trx, table, items, rowOf) {
@@ -33,7 +33,7 @@ const UNACKNOWLEDGED = { acknowledgedBy: null, acknowledgedByUserId: null, ackno
 
 /** Makes `draft` the run's next version, creating the run if its version is 0. */
 export async function storeDraft(trx, { id: runId, orgId, period, version }, draft) {
-  const { currency, issuer, calculatedAt, inputs, terms, bills, claims, checks } = draft;
+  const { currency, issuer, calculatedAt, inputs, terms, use, bills, claims, checks } = draft;
   const fields = { version: version + 1, currency, issuer, calculatedAt, inputs };
   await trx
     .insertInto('billingRuns')
@@ -46,7 +46,7 @@ export async function storeDraft(trx, { id: runId, orgId, period, version }, dra
     await trx.deleteFrom(table).where('runId', '=', runId).execute();
     await letOthersRun();
   }
-  await insertRows(trx, 'runTerms', [{ runId, terms }]);
+  await insertRows(trx, 'runMeters', [{ runId, terms, use }]);
   await insertInTurns(trx, 'bills', bills, (bill, position) => ({
     id: bill.id,
     orgId,

@@ -13,7 +13,7 @@ export async function termsThrough(estate, period) {
   for (const tariff of estate.tariffs.values()) {
     prices.set(tariff, digest(tariff.versions.filter((version) => version.from < nextMonth)));
   }
-  const terms = {};
+  const terms = new Map();
   for (const site of estate.sites.values()) {
     const end = site.calendar.spanOfPeriod(period).to;
     for (const meters of chunksOf(site.meters, 1000)) {
@@ -26,7 +26,8 @@ export async function termsThrough(estate, period) {
             Math.min(endsAt ?? end, end),
             prices.get(tariff),
           ]);
-        if (begun.length > 0) terms[id] = digest([site.id, site.timeZone, unit, multiplier, begun]);
+        if (begun.length > 0)
+          terms.set(id, digest([site.id, site.timeZone, unit, multiplier, begun]));
       }
       await letOthersRun();
     }
@@ -37,11 +38,11 @@ export async function termsThrough(estate, period) {
 /** The ids of the meters whose terms are no longer those that `run` was calculated with. */
 export async function metersWithChangedTerms(db, estate, run) {
   const stored = await db
-    .selectFrom('runTerms')
+    .selectFrom('runMeters')
     .select('terms')
     .where('runId', '=', run.id)
     .executeTakeFirstOrThrow();
-  const before = JSON.parse(stored.terms);
+  const before = new Map(JSON.parse(stored.terms));
   const now = await termsThrough(estate, run.period);
-  return [...estate.meters.keys()].filter((id) => before[id] !== now[id]);
+  return [...estate.meters.keys()].filter((id) => before.get(id) !== now.get(id));
 }

@@ -17,7 +17,8 @@ function highestSlot(charge, { meter, days }) {
   let highest = 0;
   let peakDay = 0;
   let peakSlot = 0;
-  for (const { day, values, slotFlags } of days) {
+  for (const { day, values, slotFlags, highest: highestOfDay } of days) {
+    if (highestOfDay <= highest) continue;
     for (const { start, end } of stretchesOf(day)) {
       for (let slot = start; slot < end; slot += 1) {
         if (values[slot] <= highest || slotFlags[slot] & ESTIMATED) continue;

@@ -6,7 +6,7 @@ import { rememberFor } from '../remember.js';
 
 // A span is a stretch of one meter's month under the same terms: `{meter, from, to, stay, version}`.
 // `stay` is null while the meter is vacant, and `version` where no tariff version holds.
-// Once measured it also has `days`, metering's day rows clipped to it.
+// Once measured it also has `days`, metering's day rows clipped to it, each with its range.
 
 const firstDayOf = rememberFor((version) => dayOfDate(version.from));
 

@@ -29,10 +29,12 @@ export async function up(db, types) {
     .addUniqueConstraint('billingRuns_period', ['orgId', 'period'])
     .execute();
 
+  // Each meter's terms and use as the run found them, which spares later runs reading them again.
   await db.schema
-    .createTable('runTerms')
+    .createTable('runMeters')
     .addColumn('runId', 'text', (column) => column.primaryKey().references('billingRuns.id'))
     .addColumn('terms', 'text', required)
+    .addColumn('use', 'text', required)
     .execute();
 
   await createOwnedTable(db, 'bills')
