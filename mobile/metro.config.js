@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const withEagerCompilation = require('./plugins/withEagerCompilation');
 
 const config = getDefaultConfig(__dirname);
 
@@ -6,9 +7,12 @@ const config = getDefaultConfig(__dirname);
 // they ship untouched and cost nothing until a PDF is opened.
 config.resolver.assetExts.push('min.mjs', 'page.mjs');
 
+// The web build's fonts.
+config.resolver.assetExts.push('woff2');
+
 // In a browser, a module is run when it is first used, so the lock screen waits only for its own.
 config.transformer.getTransformOptions = async (entries, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
 });
 
-module.exports = config;
+module.exports = withEagerCompilation(config);

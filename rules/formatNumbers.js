@@ -1,30 +1,40 @@
 import Big from 'big.js';
 
-// Only plain `format` with digit options: Hermes on iOS lacks formatToParts, compact notation and
-// signDisplay, and its unit style converts litres to gallons.
 const UNKNOWN = '–';
 const formatters = new Map();
 
-function format(value, minimumFractionDigits, maximumFractionDigits, currency) {
-  if (value == null) return UNKNOWN;
-  const key = `${minimumFractionDigits} ${maximumFractionDigits} ${currency}`;
+// Not Intl, whose first use holds up the first screen while it loads its locales.
+function plainDigits(size, maxDecimals) {
+  if (!Number.isFinite(size)) return UNKNOWN;
+  const rounded = new Big(size).round(maxDecimals, Big.roundHalfUp).toFixed();
+  return rounded.replace(/^\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
+// Only plain `format` with digit options: Hermes on iOS lacks formatToParts and signDisplay.
+function moneyDigits(size, maximumFractionDigits, currency) {
+  const key = `${maximumFractionDigits} ${currency}`;
   if (!formatters.has(key)) {
     const style = currency && { style: 'currency', currency };
-    const options = { minimumFractionDigits, maximumFractionDigits, ...style };
+    const options = { minimumFractionDigits: 2, maximumFractionDigits, ...style };
     formatters.set(key, new Intl.NumberFormat('en', options));
   }
-  const digits = formatters.get(key).format(Math.abs(value));
+  return formatters.get(key).format(size);
+}
+
+function signed(value, digitsOf, ...options) {
+  if (value == null) return UNKNOWN;
+  const digits = digitsOf(Math.abs(value), ...options);
   return value < 0 && /[1-9]/.test(digits) ? `-${digits}` : digits;
 }
 
-export const formatNumber = (value, maxDecimals = 1) => format(value, 0, maxDecimals);
+export const formatNumber = (value, maxDecimals = 1) => signed(value, plainDigits, maxDecimals);
 
-export const formatMoney = (amount, currency) => format(amount, 2, 2, currency);
+export const formatMoney = (amount, currency) => signed(amount, moneyDigits, 2, currency);
 
 /** A unit price keeps its decimals, so that a reader can check quantity × price. */
 export function formatPrice(price, currency) {
   const decimals = price == null ? 0 : (new Big(price).toFixed().split('.')[1]?.length ?? 0);
-  return format(price, 2, Math.min(Math.max(decimals, 2), 20), currency);
+  return signed(price, moneyDigits, Math.min(Math.max(decimals, 2), 20), currency);
 }
 
 export const formatUnit = (unit) => unit.replace('m3', 'm³');

@@ -1,4 +1,4 @@
-import { Fragment, lazy, Suspense, useEffect } from 'react';
+import { lazy, Suspense, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   ConfirmServerScreen,
@@ -19,28 +19,29 @@ const UnlockSetupScreen = lazy(async () => ({
   default: (await import('./afterSignIn')).UnlockSetupScreen,
 }));
 
+// As functions, so that in a browser only the code of the step on show is run.
 const SCREENS = {
-  starting: Fragment,
-  signedOut: WelcomeScreen,
-  signingIn: WelcomeScreen,
-  askingToSwitch: SwitchAccountScreen,
-  askingAboutServer: ConfirmServerScreen,
-  redeeming: RedeemingScreen,
-  invitationFailed: InvitationFailedScreen,
-  noAccess: NoAccessScreen,
-  choosingLock: UnlockSetupScreen,
-  locked: UnlockScreen,
-  unlocking: UnlockScreen,
-  wiping: SigningOutScreen,
+  starting: () => null,
+  signedOut: () => <WelcomeScreen />,
+  signingIn: () => <WelcomeScreen />,
+  askingToSwitch: () => <SwitchAccountScreen />,
+  askingAboutServer: () => <ConfirmServerScreen />,
+  redeeming: () => <RedeemingScreen />,
+  invitationFailed: () => <InvitationFailedScreen />,
+  noAccess: () => <NoAccessScreen />,
+  choosingLock: () => <UnlockSetupScreen />,
+  locked: () => <UnlockScreen />,
+  unlocking: () => <UnlockScreen />,
+  wiping: () => <SigningOutScreen />,
 };
 
 /** Its children exist only while an account with a role is unlocked. */
 export function SessionGate({ children }) {
   const { colors } = useTheme();
   const phase = useSession((session) => session.phase);
-  useEffect(runSession, []);
+  // Before the first paint, so that the stored session is looked for at once.
+  useLayoutEffect(runSession, []);
 
-  const Step = SCREENS[phase];
   return (
     <View style={[styles.page, { backgroundColor: colors.page }]}>
       {phase === 'open' ? (
@@ -49,9 +50,7 @@ export function SessionGate({ children }) {
           <PrivacyCover />
         </>
       ) : (
-        <Suspense>
-          <Step />
-        </Suspense>
+        <Suspense>{SCREENS[phase]()}</Suspense>
       )}
     </View>
   );

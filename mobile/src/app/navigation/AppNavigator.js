@@ -19,6 +19,7 @@ import { unlockScreens } from './unlockScreens';
 
 const Stack = createNativeStackNavigator();
 
+// Each has a `load`, so that its code runs when it is first opened and not at launch.
 const SCREENS = [
   ...dashboardScreens,
   ...estateScreens,
@@ -51,11 +52,11 @@ export function AppNavigator({ children }) {
     >
       <Stack.Navigator screenLayout={hostedInStack} screenOptions={stackOptions}>
         <Stack.Screen name={TABS_ROUTE} component={RoleTabs} options={{ headerShown: false }} />
-        {screens.map(({ name, title, component, options }) => (
+        {screens.map(({ name, title, load, options }) => (
           <Stack.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={load}
             options={{ title, ...options }}
           />
         ))}

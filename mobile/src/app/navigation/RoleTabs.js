@@ -1,13 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AccountScreen } from '../../screens/account/AccountScreen';
-import { AlarmsScreen } from '../../screens/alarms/AlarmsScreen';
-import { BillingScreen } from '../../screens/billing/BillingScreen';
-import { BillsScreen } from '../../screens/bills/BillsScreen';
-import { CompareScreen } from '../../screens/compare/CompareScreen';
-import { DashboardScreen } from '../../screens/dashboard/DashboardScreen';
-import { MoreScreen } from '../../screens/more/MoreScreen';
-import { UsageScreen } from '../../screens/usage/UsageScreen';
 import { useUser } from '../../shared/auth';
 import { useTheme } from '../../shared/theme';
 import { Icon } from '../../shared/ui';
@@ -18,16 +10,48 @@ const Tabs = createBottomTabNavigator();
 
 const TABS = {
   operator: [
-    { name: 'Dashboard', icon: 'speedometer', component: DashboardScreen },
-    { name: 'Compare', icon: 'analytics', component: CompareScreen },
-    { name: 'Billing', icon: 'receipt', component: BillingScreen },
-    { name: 'Alarms', icon: 'notifications', component: AlarmsScreen },
-    { name: 'More', icon: 'ellipsis-horizontal-circle', component: MoreScreen },
+    {
+      name: 'Dashboard',
+      icon: 'speedometer',
+      load: () => require('../../screens/dashboard/DashboardScreen').DashboardScreen,
+    },
+    {
+      name: 'Compare',
+      icon: 'analytics',
+      load: () => require('../../screens/compare/CompareScreen').CompareScreen,
+    },
+    {
+      name: 'Billing',
+      icon: 'receipt',
+      load: () => require('../../screens/billing/BillingScreen').BillingScreen,
+    },
+    {
+      name: 'Alarms',
+      icon: 'notifications',
+      load: () => require('../../screens/alarms/AlarmsScreen').AlarmsScreen,
+    },
+    {
+      name: 'More',
+      icon: 'ellipsis-horizontal-circle',
+      load: () => require('../../screens/more/MoreScreen').MoreScreen,
+    },
   ],
   tenant: [
-    { name: 'Usage', icon: 'bar-chart', component: UsageScreen },
-    { name: 'Bills', icon: 'receipt', component: BillsScreen },
-    { name: 'Account', icon: 'person-circle', component: AccountScreen },
+    {
+      name: 'Usage',
+      icon: 'bar-chart',
+      load: () => require('../../screens/usage/UsageScreen').UsageScreen,
+    },
+    {
+      name: 'Bills',
+      icon: 'receipt',
+      load: () => require('../../screens/bills/BillsScreen').BillsScreen,
+    },
+    {
+      name: 'Account',
+      icon: 'person-circle',
+      load: () => require('../../screens/account/AccountScreen').AccountScreen,
+    },
   ],
 };
 
@@ -38,8 +62,9 @@ const optionsOf = (name, icon) => ({
   ),
 });
 
-export function RoleTabs() {
-  const { role } = useUser();
+export const RoleTabs = () => <TabsFor role={useUser().role} />;
+
+export function TabsFor({ role }) {
   const { colors } = useTheme();
   const cramped = useCramped();
   const { bottom } = useSafeAreaInsets();
@@ -61,8 +86,8 @@ export function RoleTabs() {
         tabBarLabelPosition: 'below-icon',
       }}
     >
-      {TABS[role].map(({ name, icon, component }) => (
-        <Tabs.Screen key={name} name={name} component={component} options={optionsOf(name, icon)} />
+      {TABS[role].map(({ name, icon, load }) => (
+        <Tabs.Screen key={name} name={name} getComponent={load} options={optionsOf(name, icon)} />
       ))}
     </Tabs.Navigator>
   );

@@ -1,21 +1,46 @@
-import { BillingRunScreen } from '../../screens/billing/BillingRunScreen';
-import { NewRunScreen } from '../../screens/billing/NewRunScreen';
-import { RunBillsScreen } from '../../screens/billing/RunBillsScreen';
-import { RunChecksScreen } from '../../screens/billing/RunChecksScreen';
-import { RunDeliveriesScreen } from '../../screens/billing/RunDeliveriesScreen';
-import { BillEntryScreen } from '../../screens/bills/BillEntryScreen';
-import { BillPdfScreen } from '../../screens/bills/BillPdfScreen';
-import { BillScreen } from '../../screens/bills/BillScreen';
-
 const BOTH_ROLES = ['operator', 'tenant'];
 
 export const billingScreens = [
-  { name: 'NewRun', title: 'New run', component: NewRunScreen },
-  { name: 'BillingRun', title: 'Billing run', component: BillingRunScreen },
-  { name: 'RunChecks', title: 'Checks', component: RunChecksScreen },
-  { name: 'RunBills', title: 'Bills', component: RunBillsScreen },
-  { name: 'RunDeliveries', title: 'Deliveries', component: RunDeliveriesScreen },
-  { name: 'BillEntry', title: 'Credit or charge', component: BillEntryScreen },
-  { name: 'Bill', title: 'Bill', component: BillScreen, roles: BOTH_ROLES },
-  { name: 'BillPdf', title: 'PDF', component: BillPdfScreen, roles: BOTH_ROLES },
+  {
+    name: 'NewRun',
+    title: 'New run',
+    load: () => require('../../screens/billing/NewRunScreen').NewRunScreen,
+  },
+  {
+    name: 'BillingRun',
+    title: 'Billing run',
+    load: () => require('../../screens/billing/BillingRunScreen').BillingRunScreen,
+  },
+  {
+    name: 'RunChecks',
+    title: 'Checks',
+    load: () => require('../../screens/billing/RunChecksScreen').RunChecksScreen,
+  },
+  {
+    name: 'RunBills',
+    title: 'Bills',
+    load: () => require('../../screens/billing/RunBillsScreen').RunBillsScreen,
+  },
+  {
+    name: 'RunDeliveries',
+    title: 'Deliveries',
+    load: () => require('../../screens/billing/RunDeliveriesScreen').RunDeliveriesScreen,
+  },
+  {
+    name: 'BillEntry',
+    title: 'Credit or charge',
+    load: () => require('../../screens/bills/BillEntryScreen').BillEntryScreen,
+  },
+  {
+    name: 'Bill',
+    title: 'Bill',
+    load: () => require('../../screens/bills/BillScreen').BillScreen,
+    roles: BOTH_ROLES,
+  },
+  {
+    name: 'BillPdf',
+    title: 'PDF',
+    load: () => require('../../screens/bills/BillPdfScreen').BillPdfScreen,
+    roles: BOTH_ROLES,
+  },
 ];

@@ -1,14 +1,37 @@
-import { DeviceScreen } from '../../screens/dashboard/DeviceScreen';
-import { FloorPlanScreen } from '../../screens/dashboard/FloorPlanScreen';
-import { AttentionScreen, MeterSearchScreen } from '../../screens/dashboard/meterListScreens';
-import { BuildingScreen, FloorScreen, SiteScreen } from '../../screens/dashboard/placeScreens';
-
 export const dashboardScreens = [
-  { name: 'Site', title: 'Site', component: SiteScreen },
-  { name: 'Building', title: 'Building', component: BuildingScreen },
-  { name: 'Floor', title: 'Floor', component: FloorScreen },
-  { name: 'FloorPlan', title: 'Floor plan', component: FloorPlanScreen },
-  { name: 'Device', title: 'Device', component: DeviceScreen },
-  { name: 'MeterSearch', title: 'Search meters', component: MeterSearchScreen },
-  { name: 'Attention', title: 'Needs attention', component: AttentionScreen },
+  {
+    name: 'Site',
+    title: 'Site',
+    load: () => require('../../screens/dashboard/placeScreens').SiteScreen,
+  },
+  {
+    name: 'Building',
+    title: 'Building',
+    load: () => require('../../screens/dashboard/placeScreens').BuildingScreen,
+  },
+  {
+    name: 'Floor',
+    title: 'Floor',
+    load: () => require('../../screens/dashboard/placeScreens').FloorScreen,
+  },
+  {
+    name: 'FloorPlan',
+    title: 'Floor plan',
+    load: () => require('../../screens/dashboard/FloorPlanScreen').FloorPlanScreen,
+  },
+  {
+    name: 'Device',
+    title: 'Device',
+    load: () => require('../../screens/dashboard/DeviceScreen').DeviceScreen,
+  },
+  {
+    name: 'MeterSearch',
+    title: 'Search meters',
+    load: () => require('../../screens/dashboard/meterListScreens').MeterSearchScreen,
+  },
+  {
+    name: 'Attention',
+    title: 'Needs attention',
+    load: () => require('../../screens/dashboard/meterListScreens').AttentionScreen,
+  },
 ];

@@ -1,19 +1,37 @@
-import { InviteTenantScreen } from '../../screens/estate/InviteTenantScreen';
-import {
-  HandReadScreen,
-  MeterSwapScreen,
-  MoveInScreen,
-  MoveOutScreen,
-  StayScreen,
-} from '../../screens/estate/MeterFormScreens';
-import { OccupancyScreen } from '../../screens/estate/OccupancyScreen';
-
 export const estateScreens = [
-  { name: 'HandRead', title: 'Hand read', component: HandReadScreen },
-  { name: 'MeterSwap', title: 'Meter swap', component: MeterSwapScreen },
-  { name: 'Occupancy', title: 'Tenants', component: OccupancyScreen },
-  { name: 'MoveIn', title: 'Move in', component: MoveInScreen },
-  { name: 'MoveOut', title: 'Move out', component: MoveOutScreen },
-  { name: 'Stay', title: 'Stay', component: StayScreen },
-  { name: 'InviteTenant', title: 'Invitation', component: InviteTenantScreen },
+  {
+    name: 'HandRead',
+    title: 'Hand read',
+    load: () => require('../../screens/estate/MeterFormScreens').HandReadScreen,
+  },
+  {
+    name: 'MeterSwap',
+    title: 'Meter swap',
+    load: () => require('../../screens/estate/MeterFormScreens').MeterSwapScreen,
+  },
+  {
+    name: 'Occupancy',
+    title: 'Tenants',
+    load: () => require('../../screens/estate/OccupancyScreen').OccupancyScreen,
+  },
+  {
+    name: 'MoveIn',
+    title: 'Move in',
+    load: () => require('../../screens/estate/MeterFormScreens').MoveInScreen,
+  },
+  {
+    name: 'MoveOut',
+    title: 'Move out',
+    load: () => require('../../screens/estate/MeterFormScreens').MoveOutScreen,
+  },
+  {
+    name: 'Stay',
+    title: 'Stay',
+    load: () => require('../../screens/estate/MeterFormScreens').StayScreen,
+  },
+  {
+    name: 'InviteTenant',
+    title: 'Invitation',
+    load: () => require('../../screens/estate/InviteTenantScreen').InviteTenantScreen,
+  },
 ];

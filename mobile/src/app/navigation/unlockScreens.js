@@ -1,14 +1,17 @@
-import { OrganisationPasswordScreen } from '../../screens/unlock/OrganisationPasswordScreen';
-import { UnlockSettingsScreen } from '../../screens/unlock/UnlockSettingsScreen';
-
 const roles = ['operator', 'tenant'];
 
 export const unlockScreens = [
-  { name: 'UnlockSettings', title: 'Unlock method', component: UnlockSettingsScreen, roles },
+  {
+    name: 'UnlockSettings',
+    title: 'Unlock method',
+    load: () => require('../../screens/unlock/UnlockSettingsScreen').UnlockSettingsScreen,
+    roles,
+  },
   {
     name: 'OrganisationPassword',
     title: 'Organisation password',
-    component: OrganisationPasswordScreen,
+    load: () =>
+      require('../../screens/unlock/OrganisationPasswordScreen').OrganisationPasswordScreen,
     roles,
   },
 ];
