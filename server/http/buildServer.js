@@ -14,6 +14,7 @@ import { eventRoutes } from '../events/routes.js';
 import { invoiceRoutes } from '../invoices/routes.js';
 import { meteringRoutes } from '../metering/routes.js';
 import { noticeRoutes } from '../notices/routes.js';
+import { usageRoutes } from '../usage/routes.js';
 import { answerError } from './answerError.js';
 import { buildValidator, parseJsonBodies } from './jsonBodies.js';
 import { noContent } from './schemas.js';
@@ -24,6 +25,7 @@ const SUBJECTS = [
   estateRoutes,
   meteringRoutes,
   dashboardRoutes,
+  usageRoutes,
   billingRoutes,
   invoiceRoutes,
   alarmRoutes,

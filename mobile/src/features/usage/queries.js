@@ -1,20 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useWhileVisible } from '../../shared/api/queryHelpers';
-import { fetchMeterUse } from './requests';
-import { groupMeters, summariseUsage } from './summariseUsage';
+import { fetchUsage } from './requests';
 
 const REFRESH_MS = 5 * 60_000;
 
-/** A summary of the period for each group of meters that may be added up. */
-export function useUsage(meters, period) {
-  async function summarise(group, signal) {
-    const uses = await Promise.all(group.map(({ id }) => fetchMeterUse(id, period, signal)));
-    return summariseUsage(uses, period.span);
-  }
+/** A summary of the period for each group of meters that may be added up, or for one meter. */
+export function useUsage({ span, from }, meterId) {
+  const params = { span, date: from, meterId };
   return useQuery({
-    queryKey: ['usage', period, meters.map((meter) => meter.id).sort()],
-    queryFn: ({ signal }) =>
-      Promise.all(groupMeters(meters).map((group) => summarise(group, signal))),
+    queryKey: ['usage', params],
+    queryFn: ({ signal }) => fetchUsage(params, signal),
     ...useWhileVisible(REFRESH_MS),
   });
 }

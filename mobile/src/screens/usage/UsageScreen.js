@@ -25,7 +25,7 @@ const SPANS = [
 function MeterUsage({ meters, meterId, onFilter }) {
   const chosen = meters.data.find((meter) => meter.id === meterId);
   const { period, today, setSpan, step } = useUsageChoice(meters.data);
-  const usage = useUsage(chosen ? [chosen] : meters.data, period);
+  const usage = useUsage(period, chosen?.id);
   const filters = [
     { value: null, label: 'All meters' },
     ...meters.data.map(({ id, name }) => ({ value: id, label: name })),

@@ -18,6 +18,7 @@ export const endpoints = {
   meterActivity: (id) => `/meters/${encodeURIComponent(id)}/activity`,
   meter: (id) => `/meters/${encodeURIComponent(id)}`,
   readings: '/readings',
+  usage: '/usage',
 
   meterReads: (id) => `/meters/${id}/reads`,
   meterSwaps: (id) => `/meters/${id}/swaps`,

@@ -1,4 +1,5 @@
-import { convertUnit, totalUnit } from '@emc/rules/units';
+import { convertUnit, totalUnit } from '#rules/units';
+import { groupBy } from '../support/collections.js';
 
 const SLOT_MINUTES = 15;
 // How much of an ISO time names a bar: its hour, its day or its month.
@@ -17,11 +18,10 @@ export function upToTime(items, iso) {
 
 /** Meters that may be added up: one kind, one family of unit and one direction. */
 export function groupMeters(meters) {
-  const groups = new Map();
-  for (const meter of meters) {
-    const key = [meter.kind, meter.direction, totalUnit(meter.unit)].join(' ');
-    groups.set(key, [...(groups.get(key) ?? []), meter]);
-  }
+  const groups = groupBy(
+    meters,
+    ({ kind, direction, unit }) => `${kind} ${direction} ${totalUnit(unit)}`,
+  );
   return [...groups.keys()].sort().map((key) => groups.get(key));
 }
 
@@ -31,12 +31,7 @@ function sum(items) {
 }
 
 function barsOf(items, span) {
-  const bars = new Map();
-  for (const item of items) {
-    const key = item.start.slice(0, BAR_KEY_LENGTH[span]);
-    if (!bars.has(key)) bars.set(key, []);
-    bars.get(key).push(item);
-  }
+  const bars = groupBy(items, ({ start }) => start.slice(0, BAR_KEY_LENGTH[span]));
   return [...bars.keys()].sort().map((key) => ({
     start: bars.get(key)[0].start,
     value: sum(bars.get(key)),
@@ -50,7 +45,7 @@ function isComparable({ current, previous }) {
   return both.every(isKnown) || !both.some(isKnown);
 }
 
-/** One group's card, from what `fetchMeterUse` gave for each of its meters. */
+/** One group's card, from what `meterUse` gave for each of its meters. */
 export function summariseUsage(uses, span) {
   const [{ meter: first }] = uses;
   const unit = uses.every(({ meter }) => meter.unit === first.unit)
