@@ -2,5 +2,4 @@ import { api } from '../../shared/api/client';
 import { endpoints } from '../../shared/api/endpoints';
 
 /** Through the API client, not the file system's downloader, so that an expired token is renewed. */
-export const fetchPdf = async (billId, signal) =>
-  new Uint8Array(await api.get(endpoints.billPdf(billId), { responseType: 'arraybuffer', signal }));
+export const fetchPdf = (billId, signal) => api.getBytes(endpoints.billPdf(billId), { signal });

@@ -1,23 +1,24 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { keepsDataOnDevice } from '../../shared/auth';
 import { radius, themedStyles, TOUCH_TARGET } from '../../shared/theme';
 import { ErrorState, LoadingState } from '../../shared/ui';
 import { Pin } from './Pin';
-import { usePlanSource } from './usePlanSource';
+import { usePlanImage } from './queries';
 
 const MARGIN = TOUCH_TARGET / 2;
 const UNTIL_MEASURED = 4 / 3;
-const FAILURE = { message: 'The plan could not be fetched. Check your connection.' };
+const UNREADABLE = { message: 'The plan’s image cannot be shown. It may be damaged.' };
 
 /** The plan at `zoom` times the page's width. Its frame takes the image's own proportions. */
 export function PlanCanvas({ floor, pinned, zoom, onOpen }) {
   const styles = useStyles();
-  const plan = usePlanSource(floor.planImageUrl);
+  const plan = usePlanImage(floor.planImageUrl);
+  const [isUnreadable, setUnreadable] = useState(false);
   const [aspectRatio, setAspectRatio] = useState(null);
   const [pageWidth, setPageWidth] = useState(0);
-  if (plan.hasFailed) return <ErrorState error={FAILURE} onRetry={plan.retry} />;
+  if (plan.error) return <ErrorState error={plan.error} onRetry={plan.refetch} />;
+  if (isUnreadable) return <ErrorState error={UNREADABLE} />;
 
   const width = Math.max(0, pageWidth - 2 * MARGIN) * zoom;
   const measure = ({ source }) => setAspectRatio(source.width / source.height || UNTIL_MEASURED);
@@ -30,17 +31,18 @@ export function PlanCanvas({ floor, pinned, zoom, onOpen }) {
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setPageWidth(layout.width)}
       >
         <View testID="plan" style={{ width, height: width / (aspectRatio ?? UNTIL_MEASURED) }}>
-          {plan.source && (
+          {plan.data && (
             <Image
               testID="plan-image"
-              source={plan.source}
+              source={{ uri: plan.data }}
               accessibilityLabel={`Plan of ${floor.name}`}
-              cachePolicy={keepsDataOnDevice() ? 'disk' : 'memory'}
+              // Its own cache would hold the plan unencrypted.
+              cachePolicy="none"
               contentFit="contain"
               allowDownscaling={false}
               style={styles.image}
               onLoad={measure}
-              onError={plan.onError}
+              onError={() => setUnreadable(true)}
             />
           )}
           {aspectRatio &&

@@ -1,7 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { seedDashboard } from '../../../../server/testing/dashboardScene.cjs';
-import { renderSignedIn, withStandIn } from '../../../testing';
+import { renderApp, renderSignedIn, setNetwork, withStandIn } from '../../../testing';
+import { files } from '../../../testing/doubles/fileSystem';
+import { relaunch, unlockWith } from '../../../testing/signIn';
+import { cacheIsStored } from '../../../testing/storedCache';
+import { signOut } from '../../shared/auth';
 
 const standIn = withStandIn();
 
@@ -9,14 +13,14 @@ const press = async (name) => fireEvent.press(await screen.findByRole('button', 
 const rowNames = () =>
   screen.getAllByTestId('place-row').map((row) => row.props.accessibilityLabel);
 
-async function openDashboard() {
+async function openDashboard(lock) {
   await seedDashboard(standIn);
-  await renderSignedIn(standIn, 'operator');
+  await renderSignedIn(standIn, 'operator', lock);
   await screen.findByText('30 kW');
 }
 
-async function openDeck() {
-  await openDashboard();
+async function openDeck(lock) {
+  await openDashboard(lock);
   await press(/^North Marina/);
   await press(/^Pontoon A/);
   await press(/^Deck/);
@@ -65,24 +69,43 @@ test('search finds a meter by its tenant', async () => {
   expect(screen.getByText('4 kW')).toBeOnTheScreen();
 });
 
-test('the plan is fetched with the token, renewed once, and its pins open their meters', async () => {
+test('a plan that failed to load can be tried again, and its pins open their meters', async () => {
   await openDeck();
+  const { items } = await (await standIn.apiAs('operator')).get('/meters?search=E-1');
+  await standIn.setFault({ path: `/floors/${items[0].floorId}/plan`, status: 500 });
   await press('Floor plan');
-  const image = () => screen.getByTestId('plan-image');
-  const token = () => image().props.source[0].headers.Authorization;
-  const fail = () => fireEvent(image(), 'error', { nativeEvent: { error: 'Failed' } });
-  await screen.findByTestId('plan-image');
-  const first = token();
-  expect(first).toMatch(/^Bearer \S+$/);
-  fail();
-  await waitFor(() => expect(token()).not.toBe(first));
-  fail();
+  await screen.findByText('Could not load this');
+  await standIn.clearFaults();
   await press('Try again');
 
-  await screen.findByTestId('plan-image');
+  const image = await screen.findByTestId('plan-image');
   const source = { width: 600, height: 300 };
-  fireEvent(image(), 'load', { source, nativeEvent: { source } });
+  fireEvent(image, 'load', { source, nativeEvent: { source } });
   expect(screen.getByLabelText('Berth 1, Online')).toHaveStyle({ left: '25%', top: '50%' });
   await press('Berth 2, Offline');
   await screen.findByText('No reading for 2 h');
+});
+
+test('a plan seen once is kept sealed, opens offline, and is erased at sign-out', async () => {
+  async function expectPlan() {
+    const { source, cachePolicy } = (await screen.findByTestId('plan-image')).props;
+    expect(cachePolicy).toBe('none');
+    expect(atob(source[0].uri.replace('data:image/svg+xml;base64,', ''))).toContain('<svg');
+  }
+  await openDeck({ password: 'secret1' });
+  await press('Floor plan');
+  await expectPlan();
+  const kept = [...files.values()].map((bytes) => Buffer.from(bytes).toString('latin1'));
+  expect(kept).toEqual([expect.not.stringContaining('<svg')]);
+
+  await cacheIsStored('plan?version=');
+  setNetwork(false);
+  await relaunch();
+  await renderApp();
+  await screen.findByLabelText('App password');
+  await unlockWith('secret1');
+  await expectPlan();
+
+  await act(signOut);
+  expect(files.size).toBe(0);
 });

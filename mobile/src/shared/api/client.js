@@ -20,6 +20,8 @@ async function request({ anonymous, headers, ...rest }) {
 /** Calls to the session's server, as the signed-in user. `anonymous: true` sends no token. */
 export const api = {
   get: (url, config) => request({ method: 'get', url, ...config }),
+  getBytes: async (url, config) =>
+    new Uint8Array(await api.get(url, { responseType: 'arraybuffer', ...config })),
   delete: (url, config) => request({ method: 'delete', url, ...config }),
   // With no body, some platforms would still name a form as the content type.
   post: (url, data = {}, config) => request({ method: 'post', url, data, ...config }),
