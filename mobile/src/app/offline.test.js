@@ -66,7 +66,7 @@ test('acceptance 10: offline cache', async () => {
 
   setNetwork(true);
   await waitFor(async () => expect(await button('Publish')).toBeEnabled());
-  await waitFor(() => expect(screen.queryByText(BANNER)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(BANNER)).not.toBeOnTheScreen());
 });
 
 test('a week later the last data paints before any answer, and offline it is dated', async () => {

@@ -110,5 +110,5 @@ test('denied permission says so, and allowing it later registers the phone', asy
   phone.decision = 'granted';
   act(() => setAppState('active'));
   await registered(phone.token);
-  await waitFor(() => expect(screen.queryByText('Notifications are off')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen());
 });

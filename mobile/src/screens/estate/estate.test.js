@@ -50,7 +50,7 @@ test('a swap that was recorded by mistake can be removed', async () => {
   await press('Remove the swap of 1 Aug 2024, 10:00');
   await answer('Remove');
   await screen.findByText('Swap removed.');
-  await waitFor(() => expect(screen.queryByText('Already recorded')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Already recorded')).not.toBeOnTheScreen());
   expect((await meter.get('/swaps')).items).toEqual([]);
 });
 

@@ -1,18 +1,14 @@
+import { waitAtMost } from '../time/waitAtMost';
+
 // A clean-up that needs the network carries on by itself after this, and holds nobody up.
 const PATIENCE_MS = 3000;
 
 function registry() {
   const tasks = new Set();
   const add = (task) => void tasks.add(task);
-  async function run() {
-    let timer;
-    await Promise.race([
-      // One that fails must not keep the others from erasing their part.
-      Promise.allSettled([...tasks].map(async (task) => task())),
-      new Promise((resolve) => (timer = setTimeout(resolve, PATIENCE_MS))),
-    ]);
-    clearTimeout(timer);
-  }
+  // One that fails must not keep the others from erasing their part.
+  const run = () =>
+    waitAtMost(PATIENCE_MS, Promise.allSettled([...tasks].map(async (task) => task())));
   return [add, run];
 }
 
