@@ -77,6 +77,7 @@ test('every problem is named with its file and line', async (t) => {
     [`# Quay\n---\n${YAML}\n  # Last\n  - {serial: 7,\n     x: 2}`, /line 22: "x"/],
     [YAML.replace('name: North', 'name:\u00a0North'), /line 5: .*no-break space/],
     [Buffer.from(`\ufeff${YAML}`, 'utf16le'), /Save it as UTF-8/],
+    [`\`\`\`yaml\n${YAML}`, /line 1: .*The line is "```yaml"/],
     ['', /line 1: Expected keys and values here: organisation/],
   ]) {
     await assert.rejects(apply(text), { code: 'invalid', message });

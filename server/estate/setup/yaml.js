@@ -26,7 +26,7 @@ function refusalOf(file, text, { mark, reason }) {
   const lines = text.split(/\r\n?|\n/).slice(Math.max(0, mark.line - 1), mark.line + 1);
   const hint = /(^ *|:)\u00a0/m.test(lines.join('\n'))
     ? ' There is a no-break space here or on the line above, as in text copied from a web page.'
-    : '';
+    : ` The line is ${JSON.stringify(lines.at(-1).trim().slice(0, 60))}.`;
   return invalid(
     `${file}, line ${mark.line + 1}: this is not valid YAML or JSON: ${reason}.${hint}`,
   );
