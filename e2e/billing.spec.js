@@ -1,16 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { draftJuly, IN_AUGUST } from '../server/testing/julyRun.cjs';
 import { startMailServer } from '../server/testing/mailServer.js';
-import {
-  button,
-  choose,
-  expectText,
-  field,
-  goBack,
-  openTab,
-  press,
-  takeStep,
-} from './support/app.js';
+import { button, choose, expectText, goBack, openTab, press, takeStep } from './support/app.js';
 import { expect, signIn, test } from './support/fixtures.js';
 
 test.beforeEach(({ standIn }) => standIn.reset({ now: IN_AUGUST }));

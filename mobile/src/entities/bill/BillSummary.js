@@ -1,6 +1,15 @@
 import { changeSentence } from '@emc/rules/billWording';
 import { formatDate, formatMoney, formatPeriod } from '../../shared/format';
-import { Card, DetailHeader, DetailRows, Divider, Stack, StatusPill, Text } from '../../shared/ui';
+import {
+  Card,
+  DetailHeader,
+  DetailRows,
+  Divider,
+  LeadFigure,
+  Stack,
+  StatusPill,
+  Text,
+} from '../../shared/ui';
 import { iconOf, operatorPillOf, tenantPillOf } from './billLooks';
 import { checkedTotal, MismatchNotice } from './TotalMismatch';
 
@@ -25,9 +34,7 @@ export function BillSummary({ bill, forOperator }) {
           status={<StatusPill {...(forOperator ? operatorPillOf(bill) : tenantPillOf(bill))} />}
         />
         <Stack gap={2}>
-          <Text variant="display" testID="bill-total">
-            {formatMoney(shown, currency)}
-          </Text>
+          <LeadFigure testID="bill-total">{formatMoney(shown, currency)}</LeadFigure>
           {comparison && <Text variant="secondary">{changeSentence(comparison, currency)}</Text>}
         </Stack>
         {bill.number && (

@@ -48,7 +48,8 @@ export function StayCard({ stay, lines, currency, showsSum, onOpenMeter }) {
       <DetailRows
         rows={[
           { label: 'Meter', value: stay.serial },
-          { label: 'Place', value: `${stay.siteName}, ${stay.place}` },
+          { label: 'Site', value: stay.siteName },
+          { label: 'Place', value: stay.place },
           ...stayReads(stay),
         ]}
       />

@@ -1,15 +1,18 @@
 import { RUN_STATUSES } from '@emc/rules/runStates';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { fonts, space, themedStyles, useTheme } from '../../shared/theme';
 import { Icon, Text } from '../../shared/ui';
 import { RUN_LOOKS } from './runLooks';
 
 const MARK = 24;
+// The four labels just fit at this width, so they grow no more than the page does.
+const NARROWEST_PAGE = 320;
 
 /** Where the run stands in draft → reviewed → published → sent. */
 export function RunProgress({ status }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
   const current = RUN_STATUSES.indexOf(status);
   const last = RUN_STATUSES.length - 1;
   const track = (isHidden, isPassed) => (
@@ -34,7 +37,7 @@ export function RunProgress({ status }) {
           </View>
           <Text
             variant="caption"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={Math.max(1, width / NARROWEST_PAGE)}
             style={index === current && styles.current}
           >
             {RUN_LOOKS[step].label}

@@ -2,7 +2,7 @@ import { signedMoney } from '@emc/rules/billWording';
 import { sumAmounts } from '@emc/rules/money';
 import dayjs from 'dayjs';
 import { formatChange, formatMoney, formatPeriod } from '../../shared/format';
-import { Card, DetailHeader, Divider, Stack, StatusPill, Text } from '../../shared/ui';
+import { Card, DetailHeader, Divider, LeadFigure, Stack, StatusPill, Text } from '../../shared/ui';
 import { billCounts, RUN_LOOKS } from './runLooks';
 import { RunProgress } from './RunProgress';
 
@@ -26,9 +26,7 @@ export function RunSummary({ run }) {
         status={<StatusPill tone={tone} label={label} />}
       />
       <Stack gap="tight">
-        <Text variant="display" testID="run-total">
-          {formatMoney(run.total, run.currency)}
-        </Text>
+        <LeadFigure testID="run-total">{formatMoney(run.total, run.currency)}</LeadFigure>
         <Text variant="secondary">{againstLastMonth(run)}</Text>
       </Stack>
       <Divider />

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { formatQuantity, useNow } from '../../shared/format';
 import { radius, space, themedStyles, useTheme } from '../../shared/theme';
-import { Icon, Notice, Row, Text } from '../../shared/ui';
+import { Icon, LeadFigure, Notice, Row, Text } from '../../shared/ui';
 import { headlineWords } from './headlineWords';
 import { LoadCurve } from './LoadCurve';
 
@@ -40,9 +40,9 @@ export function Headline({ place }) {
         {words.load === null ? (
           <Ink variant="title">No live readings</Ink>
         ) : (
-          <Ink variant="display" testID="live-load" style={styles.load}>
+          <LeadFigure size={40} color={colors.onSolid} testID="live-load">
             {formatQuantity(words.load, 'kW')}
-          </Ink>
+          </LeadFigure>
         )}
       </View>
       <View accessible>
@@ -74,7 +74,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.card,
   },
   wrapping: { rowGap: 0 },
-  load: { fontSize: 40, lineHeight: 48, letterSpacing: -1 },
   change: {
     paddingHorizontal: space.snug,
     borderRadius: radius.pill,

@@ -10,7 +10,7 @@ import {
   formatQuantity,
   formatTime,
 } from '../../shared/format';
-import { Card, CardHeading, Row, Stack, StatusPill, Text } from '../../shared/ui';
+import { Card, CardHeading, LeadFigure, Row, Stack, StatusPill, Text } from '../../shared/ui';
 
 const BARS = {
   day: { by: 'hour', label: formatTime, tick: formatTime, tickEvery: 6 },
@@ -65,7 +65,7 @@ export function UsageCard({ usage, period, today }) {
         <>
           <Stack gap={2}>
             <Row wrap>
-              <Text variant="display">{formatQuantity(total, unit)}</Text>
+              <LeadFigure>{formatQuantity(total, unit)}</LeadFigure>
               {change && <StatusPill {...change} />}
             </Row>
             <Text variant="secondary">

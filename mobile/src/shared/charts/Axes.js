@@ -63,9 +63,10 @@ export function IndexAxis({ count, tickAt, every, first = 0, scale, width, textS
       return { index, label: String(tickAt(index)) };
     });
   const labels = ticks(wanted).map((tick) => tick.label);
-  const room = widthOf(labels, textScale) + space.snug;
+  const room = widthOf(labels, textScale) + space.snug * textScale;
   const step = wanted * Math.ceil(room / (wanted * scale.band));
-  const leftOf = (index) => Math.max(-space.between, Math.min(width, scale.x(index) - room / 2));
+  const leftOf = (index) =>
+    Math.max(-space.between * textScale, Math.min(width, scale.x(index) - room / 2));
   return (
     <View style={{ height }}>
       {ticks(step).map(({ index, label }) => (

@@ -4,12 +4,13 @@ import { IconBadge } from './Icon';
 import { Row } from './Layout';
 import { Subtitle } from './Subtitle';
 import { Text } from './Text';
+import { useCramped } from './useCramped';
 
 export function DetailHeader({ icon, tone, title, subtitle, status }) {
   const styles = useStyles();
   return (
     <Row gap="inset">
-      <IconBadge icon={icon} tone={tone} size={60} />
+      <IconBadge icon={icon} tone={tone} size={useCramped() ? 40 : 60} />
       <View style={styles.words}>
         <Text variant="section" role="heading" aria-level={2}>
           {title}

@@ -2,7 +2,8 @@ import { Text as NativeText } from 'react-native';
 import { fonts, themedStyles, useTheme } from '../theme';
 
 // Headings are large already, so they grow less with the system's text size.
-const GROWTH_LIMITS = { display: 1.4, title: 1.4, section: 1.6 };
+export const LARGEST_HEADING = 1.3;
+const GROWTH_LIMITS = { display: LARGEST_HEADING, title: LARGEST_HEADING, section: 1.6 };
 
 /** For figures that line up in a column. Not for prose: Inter's tabular set also widens hyphens. */
 export const tabular = { fontVariant: ['tabular-nums'] };

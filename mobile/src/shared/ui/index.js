@@ -7,6 +7,7 @@ export { DetailHeader, DetailRows } from './Details';
 export { dismissOverlays } from './dismissOverlays';
 export { Icon, IconBadge } from './Icon';
 export { Divider, Row, Section, Stack } from './Layout';
+export { LeadFigure } from './LeadFigure';
 export { ListRow } from './ListRow';
 export { ListScreen } from './ListScreen';
 export { Notice } from './Notice';
