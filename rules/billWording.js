@@ -1,14 +1,26 @@
 // How a bill is arranged and worded, so that the app and the PDF say the same.
 import { formatDate, formatDateRange, formatDay, formatPeriod, formatTime } from './formatDates.js';
-import { countOf, formatMoney, formatNumber, formatQuantity } from './formatNumbers.js';
+import { countOf, formatMoney, formatNumber, formatQuantity, formatRate } from './formatNumbers.js';
 import { isIssued } from './runStates.js';
 
-/** Every line once: under its stay, among the taxes, or with the adjustments and credits. */
+function withRateNoted(line) {
+  const rate = line.taxRate ? `Taxed at ${formatRate(line.taxRate)}` : 'Not taxed';
+  return { ...line, note: line.note ? `${line.note}. ${rate}` : rate };
+}
+
+/**
+ * Every line once: under its stay, among the taxes, or with the adjustments and credits. Where
+ * tax rates differ, each line's note says which covers it.
+ */
 export function sectionsOf({ stays, lines }) {
   const sections = { stays: stays.map((stay) => ({ stay, lines: [] })), others: [], taxes: [] };
+  const rates = new Set(lines.filter(({ kind }) => kind !== 'tax').map(({ taxRate }) => taxRate));
   for (const line of lines) {
     if (line.kind === 'tax') sections.taxes.push(line);
-    else (sections.stays[line.stayIndex]?.lines ?? sections.others).push(line);
+    else
+      (sections.stays[line.stayIndex]?.lines ?? sections.others).push(
+        rates.size > 1 ? withRateNoted(line) : line,
+      );
   }
   return sections;
 }

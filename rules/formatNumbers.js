@@ -37,6 +37,8 @@ export function formatPrice(price, currency) {
   return signed(price, moneyDigits, Math.min(Math.max(decimals, 2), 20), currency);
 }
 
+export const formatRate = (rate) => `${new Big(rate).times(100).toFixed()}%`;
+
 export const formatUnit = (unit) => unit.replace('m3', 'm³');
 
 function decimalsFor(value) {

@@ -7,7 +7,7 @@ import { packDocument, unpackDocument } from './billDocument.js';
 import { wholeBills } from './bills.js';
 import { totalAndCompare } from './comparison.js';
 import { claimOfEntry, draftClaimRow, lineOfEntry } from './drafting/claims.js';
-import { PREVIOUS_BILL } from './drafting/lookBack.js';
+import { PREVIOUS_BILL } from './drafting/previousBills.js';
 import { toCents } from './pricing/lines.js';
 import { changeRun, refreshTotals, requireStatus, updateRun } from './runs.js';
 

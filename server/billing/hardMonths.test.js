@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
-import { stayCaveats, stayReads } from '#rules/billWording';
+import { sectionsOf, stayCaveats, stayReads } from '#rules/billWording';
 import { DAY } from '../support/calendar.js';
 import { testApi } from '../testing/testApi.js';
 import { draftLastMonth } from './automaticDraft.js';
@@ -26,8 +26,7 @@ const nightAndDay = (night, day) => ({
   ],
 });
 const demand = { type: 'demand', price: 10 };
-const notesOf = (bill) =>
-  bill.lines.filter(({ kind }) => kind === 'adjustment').map(({ note, amount }) => [note, amount]);
+const notesOf = (bill) => sectionsOf(bill).others.map(({ note, amount }) => [note, amount]);
 
 test('four stays share a month in which the clocks and the tariff change', async (t) => {
   // The second 01:30 of a 25-hour day.

@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import { formatDay } from '#rules/formatDates';
 import { countOf, formatMoney, formatNumber, formatQuantity } from '#rules/formatNumbers';
 import { dateOfDay } from '../support/calendar.js';
@@ -18,8 +17,6 @@ export const nameOfMeter = ({ name, serial }) => (name === serial ? serial : `${
 
 export const figure = (value) => formatNumber(value, 3);
 export const measure = (value, unit) => formatQuantity(value, unit, 3);
-
-export const percentOf = (rate) => `${new Big(rate).times(100).toFixed()}%`;
 
 /** A count that may have a fraction: "2.5 days". */
 export const lengthIn = (count, unit) => `${figure(count)} ${unit}${count === 1 ? '' : 's'}`;

@@ -83,6 +83,18 @@ test('an invoice has both parties, dates, reads, lines, tax and how to pay', rea
   assert.doesNotMatch(page, /draft/i);
 });
 
+test('a long price stays whole, and a line says its tax where rates differ', readable, async () => {
+  const site = await billingSite({ charges: [energy(0.0002941667)], taxRate: 0.05 });
+  await site.daily('E-1', '2024-07-01', [90]);
+  const run = await site.draft('2024-07');
+  const bill = await site.billOf(run);
+  const credit = { kind: 'credit', amount: 5, reason: 'Power cut' };
+  ok(await site.call(run, `bills/${bill.id}/entries`, credit));
+  const [page] = pagesOf(await pdfOf(site.operator, bill));
+  assert.match(page, /90 kWh £0.0002941667 £0.03\s+Taxed at 5%/);
+  assert.match(page, /Power cut 1 -£5.00 -£5.00\s+Not taxed/);
+});
+
 test(
   'a long draft loses no line, and each of its pages is numbered and marked',
   readable,
@@ -104,7 +116,7 @@ test(
       assertPrints(page, ['Draft • July 2024', `Page ${index + 1} of ${pages.length}`]),
     );
     assertPrints(pages[0], ['Draft invoice', 'not a request for payment']);
-    assertPrints(pages[1], ['Description']);
+    assertPrints(pages[1], ['E-1, continued', 'Description']);
     assert.equal(pages.join('').match(/kWh\s+£/g).length, bill.lines.length);
     assert.deepEqual(await storedFor(site, bill), []);
   },

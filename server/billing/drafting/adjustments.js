@@ -2,7 +2,7 @@ import { formatPeriod } from '#rules/formatDates';
 import { groupBy } from '../../support/collections.js';
 import { repricedStayChecks } from '../checks/stayChecks.js';
 import { lumpSumLine } from '../pricing/lines.js';
-import { figure, measure, nameOfMeter, percentOf } from '../wording.js';
+import { figure, measure, nameOfMeter } from '../wording.js';
 import { claimOfEntry, claimsOfStay, differencesByRate, useIn } from './claims.js';
 import { loadWrittenSince } from './inputs.js';
 import { measureMonth } from './measureMonth.js';
@@ -66,8 +66,7 @@ function settle(sheets, { tenantId, meter, period, stays, billed }) {
   const owed = stays.flatMap((stay) => claimsOfStay(stay, period));
   const differences = differencesByRate(owed, billed);
   for (const claim of differences) {
-    const taxed = differences.length > 1 ? `. Taxed at ${percentOf(claim.taxRate)}` : '';
-    const note = whatChanged(owed, billed, meter) + taxed;
+    const note = whatChanged(owed, billed, meter);
     sheets.of(tenantId).adjust(claim, adjustmentLine(claim, nameOfMeter(meter), note));
   }
 

@@ -9,7 +9,7 @@ import { addAdjustments } from './adjustments.js';
 import { composeBills } from './composeBills.js';
 import { describeStay } from './describeStay.js';
 import { hasEnded, lastIssuedOf, loadApprovedBefore, loadReadingsRevisions } from './inputs.js';
-import { loadLastUse, useOfMonth } from './lookBack.js';
+import { loadLastUse, useOfMonth } from './lastMonth.js';
 import { measureMonth } from './measureMonth.js';
 import { Sheets } from './sheets.js';
 import { termsThrough } from './terms.js';

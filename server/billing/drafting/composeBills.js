@@ -4,7 +4,7 @@ import { newId } from '../../support/ids.js';
 import { packDocument } from '../billDocument.js';
 import { billChecks } from '../checks/billChecks.js';
 import { totalAndCompare } from '../comparison.js';
-import { loadPreviousBills } from './lookBack.js';
+import { loadPreviousBills } from './previousBills.js';
 
 const BILLS_AT_ONCE = 200;
 

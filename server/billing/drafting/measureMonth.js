@@ -4,11 +4,22 @@ import { chunksOf } from '../../support/collections.js';
 import { priceMeter } from '../pricing/priceMeter.js';
 import { monthsOf, spansOfMonth } from '../pricing/spans.js';
 import { coverageOf } from './coverage.js';
-import { loadFalls, loadLastMonth } from './lookBack.js';
+import { loadLastMonth } from './lastMonth.js';
 import { loadWholeDays } from './wholeDays.js';
 
 // Few enough that other requests wait only milliseconds, and that slots never pile up in memory.
 const METERS_AT_ONCE = 100;
+
+/** By meter id, since when its register has been below its last good read. */
+async function loadFalls(db, orgId) {
+  const rows = await db
+    .selectFrom('meterStates')
+    .select(['meterId', 'fellAt'])
+    .where('orgId', '=', orgId)
+    .where('fellAt', 'is not', null)
+    .execute();
+  return new Map(rows.map((row) => [row.meterId, row.fellAt]));
+}
 
 /** A day with its `highest` slot and its `lowest` above zero, which spare most days a closer look. */
 function withRange({ day, total, flags, knownSlots, opening, closing, values, slotFlags }) {

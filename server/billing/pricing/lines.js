@@ -1,6 +1,6 @@
+import { formatRate } from '#rules/formatNumbers';
 import { lineAmount, sumAmounts } from '#rules/money';
 import { groupBy } from '../../support/collections.js';
-import { percentOf } from '../wording.js';
 
 export const toCents = (amount) => Math.round(amount * 100);
 export const sumOfLines = (lines) => sumAmounts(lines.map((line) => line.amount));
@@ -32,7 +32,7 @@ export function withTax(lines, currency) {
     .map(([rate, covered]) =>
       makeLine({
         kind: 'tax',
-        description: `Tax ${percentOf(rate)}`,
+        description: `Tax ${formatRate(rate)}`,
         quantity: sumOfLines(covered),
         unit: currency,
         unitPrice: rate,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after } from 'node:test';
 import { calendarOf, DAY, dayOfDate, MINUTE } from '../../support/calendar.js';
+import { meterAt } from '../../testing/harbour.js';
 import { testApi } from '../../testing/testApi.js';
 
 export const energy = (price) => ({ type: 'energy', name: 'Electricity', price });
@@ -9,16 +10,7 @@ export const version = (charges, more) => ({ from: '2019-01-01', charges, ...mor
 export const tariff = (...versions) => ({ ref: 'standard', versions });
 export const stay = (tenant, from = '2024-01-01', to) => ({ tenant, tariff: 'standard', from, to });
 
-export const meter = (serial, occupancy, more) => ({
-  serial,
-  site: 'north',
-  building: 'Pontoon A',
-  floor: 'Deck',
-  kind: 'electric',
-  unit: 'kWh',
-  occupancy,
-  ...more,
-});
+export const meter = (serial, occupancy, more) => meterAt(serial, { occupancy, ...more });
 
 /** The body of an answer that must have succeeded. */
 export function ok({ status, body }) {

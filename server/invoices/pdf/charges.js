@@ -18,6 +18,11 @@ const PADDING = 4;
 // A heading is never the last thing on a page.
 const ROOM_FOR_A_LINE = 56;
 
+function drawTitle(sheet, title) {
+  sheet.row([{ ...FULL_WIDTH, texts: [[title, TYPE.strong]] }]);
+  sheet.skip(6);
+}
+
 function drawColumnTitles(sheet) {
   const titled = (column, title) => ({ ...column, texts: [[title, TYPE.label]] });
   sheet.row([
@@ -30,9 +35,19 @@ function drawColumnTitles(sheet) {
   sheet.rule({ colour: COLOURS.secondary });
 }
 
-function drawLines(sheet, lines, currency) {
+/** A figure that is too wide for its column is set smaller, since broken it would be misread. */
+function figureCell(sheet, column, text) {
+  const { width } = sheet.typesetter.set(text, TYPE.figure);
+  const size = TYPE.figure.size * Math.min(1, (column.width - 1) / width);
+  return { ...column, texts: [[text, { ...TYPE.figure, size }]] };
+}
+
+function drawLines(sheet, title, lines, currency) {
   drawColumnTitles(sheet);
-  sheet.onNewPage = () => drawColumnTitles(sheet);
+  sheet.onNewPage = () => {
+    drawTitle(sheet, `${title}, continued`);
+    drawColumnTitles(sheet);
+  };
   for (const line of lines) {
     const row = sheet.layOut([
       {
@@ -42,9 +57,9 @@ function drawLines(sheet, lines, currency) {
           [line.note, TYPE.note],
         ],
       },
-      { ...QUANTITY, texts: [[lineQuantity(line), TYPE.figure]] },
-      { ...PRICE, texts: [[formatPrice(line.unitPrice, currency), TYPE.figure]] },
-      { ...AMOUNT, texts: [[formatMoney(line.amount, currency), TYPE.figure]] },
+      figureCell(sheet, QUANTITY, lineQuantity(line)),
+      figureCell(sheet, PRICE, formatPrice(line.unitPrice, currency)),
+      figureCell(sheet, AMOUNT, formatMoney(line.amount, currency)),
     ]);
     sheet.keepTogether(row.height + 2 * PADDING);
     sheet.skip(PADDING);
@@ -93,16 +108,15 @@ export async function drawCharges(sheet, bill) {
   for (const { stay, lines } of stays) {
     sheet.skip(16);
     drawMeter(sheet, stay);
-    if (lines.length > 0) drawLines(sheet, lines, bill.currency);
+    if (lines.length > 0) drawLines(sheet, stay.name, lines, bill.currency);
     // A tenant may have hundreds of meters, and the server has other callers meanwhile.
     await setImmediate();
   }
   if (others.length > 0) {
     sheet.skip(16);
     sheet.keepTogether(20 + ROOM_FOR_A_LINE);
-    sheet.row([{ ...FULL_WIDTH, texts: [['Adjustments', TYPE.strong]] }]);
-    sheet.skip(6);
-    drawLines(sheet, others, bill.currency);
+    drawTitle(sheet, 'Adjustments');
+    drawLines(sheet, 'Adjustments', others, bill.currency);
   }
   sheet.skip(10);
   drawTotals(sheet, bill, taxes);
