@@ -1,5 +1,5 @@
 import { Worker } from 'node:worker_threads';
-import { wrap } from 'comlink';
+import { transfer, wrap } from 'comlink';
 import nodeEndpoint from 'comlink/dist/esm/node-adapter.mjs';
 import { Refusal } from '../support/errors.js';
 
@@ -7,6 +7,12 @@ const asError = (failure) =>
   failure.name === 'Refusal'
     ? new Refusal(failure.statusCode, failure.code, failure.message)
     : Object.assign(new Error(), failure);
+
+/** The memory of large bodies, which is handed over instead of copied. Small ones share theirs. */
+const movable = (parameters) =>
+  parameters
+    .filter((each) => Buffer.isBuffer(each) && each.length >= Buffer.poolSize)
+    .map((bytes) => bytes.buffer);
 
 /**
  * The back office in a thread of its own, so that no request waits behind its work. An uncaught
@@ -20,7 +26,7 @@ export function openBackOfficeInThread({ settings, writeQueue }) {
   worker.setMaxListeners(0);
   const perform = wrap(nodeEndpoint(worker));
   async function call(task, ...parameters) {
-    const { result, failure } = await perform(task, parameters);
+    const { result, failure } = await perform(task, transfer(parameters, movable(parameters)));
     if (failure) throw asError(failure);
     return result;
   }

@@ -17,11 +17,15 @@ export function parseInstant(text) {
   return dateOfDay(dayOfDate(date)) === date ? instant : NaN;
 }
 
-/** The meters in a call mostly share their times. */
+/** The meters in a call mostly share their times, and often one after another. */
 function rememberingParser() {
   const known = new Map();
+  let lastText;
+  let instant = NaN;
   return (text) => {
-    let instant = known.get(text);
+    if (text === lastText) return instant;
+    lastText = text;
+    instant = known.get(text);
     if (instant === undefined) known.set(text, (instant = parseInstant(text)));
     return instant;
   };
@@ -33,10 +37,10 @@ function toReading(meter, { at, register, power, start, minutes, value }, instan
   return { meter, start: instantOf(start), duration, value };
 }
 
-function problemWithSender(sent, meter, siteId) {
+function problemWithSender(sent, meter, site) {
   if (typeof sent?.serial !== 'string') return 'it has no serial';
   if (!meter) return 'unknown serial';
-  if (meter.siteId !== siteId) return "the meter is at another site than this key's";
+  if (meter.site !== site) return "the meter is at another site than this key's";
   const isBothKinds = sent.start != null && (sent.at ?? sent.register ?? sent.power) != null;
   return isBothKinds ? 'it mixes the fields of a read and of an interval' : null;
 }
@@ -51,14 +55,15 @@ function readingsIn(body) {
 /** Stores a gateway's good readings, and says what is wrong with each of the others. */
 export async function ingest(platform, { orgId, siteId }, body) {
   const sentReadings = readingsIn(body);
-  const { metersBySerial } = await platform.estates.get(orgId);
+  const { metersBySerial, sites } = await platform.estates.get(orgId);
+  const site = sites.get(siteId);
   const now = platform.now();
   const instantOf = rememberingParser();
   const readings = [];
   const rejected = [];
   sentReadings.forEach((sent, index) => {
     const meter = metersBySerial.get(sent?.serial);
-    const senderProblem = problemWithSender(sent, meter, siteId);
+    const senderProblem = problemWithSender(sent, meter, site);
     const reading = senderProblem ? null : toReading(meter, sent, instantOf);
     const reason = senderProblem ?? problemWith(reading, now);
     if (reason) rejected.push({ index, reason });
