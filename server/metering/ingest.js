@@ -52,22 +52,26 @@ function readingsIn(body) {
   throw new Refusal(413, 'too_large', `Send at most ${MOST_READINGS} readings a call.`);
 }
 
-/** Stores a gateway's good readings, and says what is wrong with each of the others. */
-export async function ingest(platform, { orgId, siteId }, body) {
-  const sentReadings = readingsIn(body);
-  const { metersBySerial, sites } = await platform.estates.get(orgId);
-  const site = sites.get(siteId);
-  const now = platform.now();
+function sortOut(sentReadings, { metersBySerial }, site, now) {
   const instantOf = rememberingParser();
   const readings = [];
   const rejected = [];
-  sentReadings.forEach((sent, index) => {
+  for (let index = 0; index < sentReadings.length; index += 1) {
+    const sent = sentReadings[index];
     const meter = metersBySerial.get(sent?.serial);
     const senderProblem = problemWithSender(sent, meter, site);
     const reading = senderProblem ? null : toReading(meter, sent, instantOf);
     const reason = senderProblem ?? problemWith(reading, now);
     if (reason) rejected.push({ index, reason });
     else readings.push(reading);
-  });
+  }
+  return { readings, rejected };
+}
+
+/** Stores a gateway's good readings, and says what is wrong with each of the others. */
+export async function ingest(platform, { orgId, siteId }, body) {
+  const estate = await platform.estates.get(orgId);
+  const site = estate.sites.get(siteId);
+  const { readings, rejected } = sortOut(readingsIn(body), estate, site, platform.now());
   return { ...(await storeReadings(platform, readings, { live: true })), rejected };
 }

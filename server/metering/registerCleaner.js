@@ -6,15 +6,22 @@ const NEVER_A_GAP = 20 * MINUTE;
 const GAP_IN_USUAL_STEPS = 1.5;
 const STEPS_TO_SHOW_PACE = 3;
 
-const FRESH = JSON.stringify({
-  at: null, // The last good read, and its value.
-  value: null,
-  lastStep: null, // The lengths of the last two steps, which show how often the meter is read.
-  stepBefore: null,
-  held: [], // A meter's first steps, which wait until they show that pace between them.
-  fellAt: null,
-  restart: null, // Reads near zero that may turn out to follow a reset or a wrap.
-});
+// An unknown number is NaN here and null when saved: fields that only hold numbers change in place.
+class CleanerState {
+  constructor({ at, value, lastStep, stepBefore, held = [], fellAt = null, restart = null }) {
+    this.at = at ?? NaN; // The last good read, and its value.
+    this.value = value ?? NaN;
+    this.lastStep = lastStep ?? NaN; // The last two steps' lengths: how often the meter is read.
+    this.stepBefore = stepBefore ?? NaN;
+    this.held = held; // A meter's first steps, which wait until they show that pace between them.
+    this.fellAt = fellAt;
+    this.restart = restart; // Reads near zero that may turn out to follow a reset or a wrap.
+  }
+
+  get isFresh() {
+    return Number.isNaN(this.at);
+  }
+}
 
 /**
  * Turns register reads, given in time order, into steps of use: `{from, to, amount, opening,
@@ -28,8 +35,8 @@ export class RegisterCleaner {
 
   constructor({ wrapsAt, swaps = [] }, saved, onStep) {
     this.#wrapsAt = wrapsAt;
-    this.#state = JSON.parse(saved ?? FRESH);
-    this.#swaps = swaps.filter((swap) => swap.at > (this.#state.at ?? -Infinity));
+    this.#state = new CleanerState(JSON.parse(saved ?? '{}'));
+    this.#swaps = swaps.filter((swap) => this.#state.isFresh || swap.at > this.#state.at);
     this.#onStep = onStep;
   }
 
@@ -39,14 +46,21 @@ export class RegisterCleaner {
 
   /** The read up to which steps have been given out, and since when reads have been too low. */
   get position() {
-    const { at, value, fellAt, held } = this.#state;
+    const { at, value, fellAt, held, isFresh } = this.#state;
+    if (isFresh) return { at: null, value: null, fellAt };
     return { at: held?.[0]?.from ?? at, value: held?.[0]?.opening ?? value, fellAt };
   }
 
-  read(at, value) {
+  #read(at, value) {
     while (this.#swaps.length > 0 && this.#swaps[0].at <= at) this.#swap();
     // A read at the very moment of a swap could be of either meter, so the swap's figures stand.
     if (at !== this.#state.at) this.#take(at, value);
+  }
+
+  /** Reads a page's series, from index `first` up to `end`. */
+  readPage({ start, registers: { times, values } }, first = 0, end = times.length) {
+    for (let index = first; index < end; index += 1)
+      this.#read(start + times[index], values[index]);
   }
 
   /** There are no more reads. */
@@ -65,7 +79,7 @@ export class RegisterCleaner {
 
   #take(at, value) {
     const state = this.#state;
-    if (state.at === null) this.#settle(at, value);
+    if (state.isFresh) this.#settle(at, value);
     else if (value >= state.value) this.#step(at, value, toMicro(value) - toMicro(state.value));
     else this.#fall(at, value);
   }
@@ -105,27 +119,35 @@ export class RegisterCleaner {
 
   #step(to, closing, amount, reset = false) {
     const { at: from, value: opening, held } = this.#state;
-    const step = { from, to, amount, opening, closing, estimated: false, reset };
-    if (!held) this.#giveOut(step);
-    else if (held.push(step) === STEPS_TO_SHOW_PACE) this.#releaseHeld();
+    const estimated = !held && this.#isGap(to - from);
+    if (held || this.#onStep)
+      this.#giveOut({ from, to, amount, opening, closing, estimated, reset });
     this.#settle(to, closing);
+  }
+
+  #giveOut(step) {
+    const { held } = this.#state;
+    if (!held) this.#onStep?.(step);
+    else if (held.push(step) === STEPS_TO_SHOW_PACE) this.#releaseHeld();
   }
 
   #releaseHeld() {
     const { held } = this.#state;
     const pace = Math.min(DAY, ...held.map(({ from, to }) => to - from));
     Object.assign(this.#state, { lastStep: pace, stepBefore: pace, held: null });
-    for (const step of held) this.#giveOut(step);
+    for (const step of held) {
+      step.estimated = this.#isGap(step.to - step.from);
+      this.#giveOut(step);
+    }
   }
 
-  #giveOut(step) {
+  /** Judges a step by the pace so far, and takes its length into that pace. */
+  #isGap(length) {
     const state = this.#state;
-    const length = step.to - step.from;
     const usual = Math.min(state.lastStep, state.stepBefore, DAY);
-    step.estimated = length > NEVER_A_GAP && length > usual * GAP_IN_USUAL_STEPS;
-    this.#onStep?.(step);
     state.stepBefore = state.lastStep;
     state.lastStep = length;
+    return length > NEVER_A_GAP && length > usual * GAP_IN_USUAL_STEPS;
   }
 
   #settle(at, value) {

@@ -3,16 +3,13 @@ import { packSeries, unpackSeries } from './seriesBytes.js';
 
 /** One day's received values of one kind, in time order. Times are milliseconds into the UTC day. */
 export class Series {
-  values = [];
-  times = [];
-
   constructor(bytes, { hasDurations = false } = {}) {
-    this.durations = hasDurations ? [] : null;
-    if (bytes) unpackSeries(bytes, this.values, this.#columns);
-  }
-
-  get #columns() {
-    return this.durations ? [this.times, this.durations] : [this.times];
+    const [values, times, durations] = bytes
+      ? unpackSeries(bytes, hasDurations ? 2 : 1)
+      : [[], [], []];
+    this.values = values;
+    this.times = times;
+    this.durations = hasDurations ? durations : null;
   }
 
   get length() {
@@ -20,7 +17,7 @@ export class Series {
   }
 
   toBytes() {
-    return packSeries(this.values, this.#columns);
+    return packSeries(this.values, this.durations ? [this.times, this.durations] : [this.times]);
   }
 
   #compare(index, time, duration) {

@@ -39,22 +39,26 @@ export function packSeries(values, columns) {
   return bytes;
 }
 
-/** Fills the empty arrays `values` and `columns`. */
-export function unpackSeries(bytes, values, columns) {
+/** Gives the values, and then each of the `columnCount` columns. */
+export function unpackSeries(bytes, columnCount) {
   const isEven = bytes.length % 2 === 1;
   const count = isEven
-    ? (bytes.length - 1) / 8 - columns.length
-    : bytes.length / (8 + 4 * columns.length);
+    ? (bytes.length - 1) / 8 - columnCount
+    : bytes.length / (8 + 4 * columnCount);
   const view = viewOf(bytes);
-  for (let index = 0; index < count; index += 1) values.push(view.getFloat64(index * 8, true));
-  let at = count * 8;
-  for (const column of columns) {
+  const values = new Array(count);
+  for (let index = 0; index < count; index += 1) values[index] = view.getFloat64(index * 8, true);
+  const unpacked = [values];
+  for (let at = count * 8; unpacked.length <= columnCount; at += isEven ? 8 : count * 4) {
+    const column = new Array(count);
     if (isEven) {
       const [first, step] = [view.getUint32(at, true), view.getInt32(at + 4, true)];
-      for (let index = 0; index < count; index += 1) column.push(first + index * step);
-      at += 8;
+      for (let index = 0; index < count; index += 1) column[index] = first + index * step;
     } else {
-      for (let index = 0; index < count; index += 1, at += 4) column.push(view.getUint32(at, true));
+      for (let index = 0; index < count; index += 1)
+        column[index] = view.getUint32(at + index * 4, true);
     }
+    unpacked.push(column);
   }
+  return unpacked;
 }

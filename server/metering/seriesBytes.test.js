@@ -26,9 +26,8 @@ const anySeries = fc
 
 test('a series comes back from its bytes exactly, evenly spaced or not', () => {
   const comesBack = ([values, columns]) => {
-    const unpacked = [[], columns.map(() => [])];
-    unpackSeries(packSeries(values, columns), ...unpacked);
-    assert.deepEqual(unpacked, [values, columns]);
+    const unpacked = unpackSeries(packSeries(values, columns), columns.length);
+    assert.deepEqual(unpacked, [values, ...columns]);
   };
   fc.assert(fc.property(anySeries, comesBack), { seed: 3, numRuns: 1000 });
 });

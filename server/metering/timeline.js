@@ -18,6 +18,29 @@ export function extentOf(spans) {
 
 export const reachesBeyond = (span, window) => span.from < window.from || span.to > window.to;
 
+function addIntervals(measures, page, window) {
+  const { times, values, durations } = page.intervals;
+  // Values finer than a millionth carry their rounding forward, so that a day loses nothing.
+  let carried = 0;
+  for (let index = 0; index < times.length; index += 1) {
+    const exact = values[index] * MICRO + carried;
+    const amount = Math.round(exact) + 0;
+    carried = exact - amount;
+    const from = page.start + times[index];
+    const to = from + durations[index];
+    if (to <= window.from || from >= window.to) continue;
+    measures.push({
+      from,
+      to,
+      amount,
+      opening: null,
+      closing: null,
+      estimated: false,
+      reset: false,
+    });
+  }
+}
+
 /**
  * Everything that one meter has sent, read as measures: amounts of use between two instants, from
  * intervals or from steps of its register.
@@ -64,13 +87,13 @@ export class Timeline {
       if (page.start > to && page.cleanerState === saved) break;
       page.changed ||= page.cleanerState !== saved;
       page.cleanerState = saved;
-      const { times, values } = page.registers;
-      for (let index = 0; index < times.length; index += 1) {
-        lastReadAt = page.start + times[index];
-        if (lastGoodBefore === undefined && lastReadAt >= from)
-          lastGoodBefore = cleaner.position.at;
-        cleaner.read(lastReadAt, values[index]);
-      }
+      const { times } = page.registers;
+      const firstChanged = times.findIndex((time) => page.start + time >= from);
+      const splitAt = firstChanged === -1 ? times.length : firstChanged;
+      cleaner.readPage(page, 0, splitAt);
+      if (lastGoodBefore === undefined && firstChanged !== -1) lastGoodBefore = cleaner.position.at;
+      cleaner.readPage(page, splitAt);
+      lastReadAt = page.start + times.at(-1);
     }
     const start = lastGoodBefore ?? Math.min(from, meter.swaps[0]?.at ?? Infinity);
     if (page) return { from: start, to: lastReadAt };
@@ -90,44 +113,22 @@ export class Timeline {
       if (step.to > from && step.from < to) steps.push(step);
     });
     for (; page; page = await this.#registerPageFrom(page.day + 1)) {
-      const { times, values } = page.registers;
-      for (let index = 0; index < times.length; index += 1) {
-        cleaner.read(page.start + times[index], values[index]);
-      }
+      cleaner.readPage(page);
       if (cleaner.position.at >= to) return steps;
     }
     cleaner.finish();
     return steps;
   }
 
-  async #intervals({ from, to }) {
+  async #intervals(window) {
+    const { from, to } = window;
     const intervals = [];
     if (this.state.longestInterval === null) return intervals;
     const [first, last] = [pageDayOf(from - this.state.longestInterval + 1), pageDayOf(to - 1)];
     await this.pages.load(first, last);
     for (let day = first; day <= last; day += 1) {
       const page = this.pages.get(day);
-      if (!page) continue;
-      const { times, values, durations } = page.intervals;
-      // Values finer than a millionth carry their rounding forward, so that a day loses nothing.
-      let carried = 0;
-      for (let index = 0; index < times.length; index += 1) {
-        const exact = values[index] * MICRO + carried;
-        const amount = Math.round(exact) + 0;
-        carried = exact - amount;
-        const start = page.start + times[index];
-        const end = start + durations[index];
-        if (end <= from || start >= to) continue;
-        intervals.push({
-          from: start,
-          to: end,
-          amount,
-          opening: null,
-          closing: null,
-          estimated: false,
-          reset: false,
-        });
-      }
+      if (page) addIntervals(intervals, page, window);
     }
     return intervals;
   }

@@ -15,6 +15,10 @@ export function newId() {
   return `${hex.slice(0, 8)}-${hex.slice(8)}-${(0x7000 + count).toString(16)}${randomUUID().slice(18)}`;
 }
 
+/** An id that sorts beside the others of its `group`, so that their rows share index pages. */
+export const newIdIn = (group) =>
+  createHash('sha256').update(group).digest('hex').slice(0, 8) + newId().slice(8);
+
 /** base64url, because link parsers decode query values twice. */
 export const newSecret = () => randomBytes(32).toString('base64url');
 

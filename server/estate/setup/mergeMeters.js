@@ -1,6 +1,7 @@
 import { countOf } from '#rules/formatNumbers';
 import { unitFamily } from '#rules/units';
 import { DEVICES } from '../../mqtt/devices.js';
+import { newIdIn } from '../../support/ids.js';
 import { instantIn } from '../localTime.js';
 import { clashOn } from '../stayRules.js';
 import { requireKeys } from './EstateDraft.js';
@@ -14,7 +15,7 @@ function createMeter(draft, given) {
   const { serial } = given;
   requireKeys(given, ['site', 'building', 'floor', 'kind', 'unit'], `Meter "${serial}"`);
   const defaults = { name: serial, direction: 'import', multiplier: 1, stays: [], swaps: [] };
-  return draft.add('meters', serial, { serial, ...defaults });
+  return draft.add('meters', serial, { id: newIdIn(given.site), serial, ...defaults });
 }
 
 /** Stored readings are in the meter's unit and its site's days, so those cannot change under them. */
