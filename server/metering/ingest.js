@@ -31,10 +31,18 @@ function rememberingParser() {
   };
 }
 
-function toReading(meter, { at, register, power, start, minutes, value }, instantOf) {
-  if (start == null) return { meter, at: instantOf(at), register, power };
-  const duration = typeof minutes === 'number' ? minutes * MINUTE : NaN;
-  return { meter, start: instantOf(start), duration, value };
+// A class, because literals whose numbers are now whole and now not can run ten times slower.
+class Reading {
+  constructor(meter, { at, register, power, start, minutes, value }, instantOf) {
+    const isInterval = start != null;
+    this.meter = meter;
+    this.at = isInterval ? null : instantOf(at);
+    this.register = register;
+    this.power = power;
+    this.start = isInterval ? instantOf(start) : null;
+    this.duration = isInterval && typeof minutes === 'number' ? minutes * MINUTE : null;
+    this.value = value;
+  }
 }
 
 function problemWithSender(sent, meter, site) {
@@ -60,7 +68,7 @@ function sortOut(sentReadings, { metersBySerial }, site, now) {
     const sent = sentReadings[index];
     const meter = metersBySerial.get(sent?.serial);
     const senderProblem = problemWithSender(sent, meter, site);
-    const reading = senderProblem ? null : toReading(meter, sent, instantOf);
+    const reading = senderProblem ? null : new Reading(meter, sent, instantOf);
     const reason = senderProblem ?? problemWith(reading, now);
     if (reason) rejected.push({ index, reason });
     else readings.push(reading);

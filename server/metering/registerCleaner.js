@@ -1,5 +1,6 @@
 import { DAY, MINUTE } from '../support/calendar.js';
 import { toMicro } from './amounts.js';
+import { Measure } from './measure.js';
 
 const CLIMBS_TO_CONFIRM = 2;
 const NEVER_A_GAP = 20 * MINUTE;
@@ -24,8 +25,8 @@ class CleanerState {
 }
 
 /**
- * Turns register reads, given in time order, into steps of use: `{from, to, amount, opening,
- * closing, estimated, reset}`. It can be saved between any two reads and resumed from there.
+ * Turns register reads, given in time order, into steps of use, each a `Measure`. It can be saved
+ * between any two reads and resumed from there.
  */
 export class RegisterCleaner {
   #wrapsAt;
@@ -120,8 +121,12 @@ export class RegisterCleaner {
   #step(to, closing, amount, reset = false) {
     const { at: from, value: opening, held } = this.#state;
     const estimated = !held && this.#isGap(to - from);
-    if (held || this.#onStep)
-      this.#giveOut({ from, to, amount, opening, closing, estimated, reset });
+    if (held || this.#onStep) {
+      const step = new Measure(from, to, amount, opening, closing);
+      step.estimated = estimated;
+      step.reset = reset;
+      this.#giveOut(step);
+    }
     this.#settle(to, closing);
   }
 

@@ -1,4 +1,5 @@
 import { MICRO } from './amounts.js';
+import { Measure } from './measure.js';
 import { byStart, OVERLAP_DEPTH } from './overlaps.js';
 import { pageDayOf } from './page.js';
 import { PageStore } from './pageStore.js';
@@ -29,22 +30,11 @@ function addIntervals(measures, page, window) {
     const from = page.start + times[index];
     const to = from + durations[index];
     if (to <= window.from || from >= window.to) continue;
-    measures.push({
-      from,
-      to,
-      amount,
-      opening: null,
-      closing: null,
-      estimated: false,
-      reset: false,
-    });
+    measures.push(new Measure(from, to, amount));
   }
 }
 
-/**
- * Everything that one meter has sent, read as measures: amounts of use between two instants, from
- * intervals or from steps of its register.
- */
+/** Everything that one meter has sent, read as measures. */
 export class Timeline {
   constructor(db, meter, state) {
     this.meter = meter;
