@@ -34,11 +34,9 @@ export function FloorPlan({ floor, onOpen }) {
     const message = 'Add one under the site’s “plans” in the setup file.';
     return <EmptyState icon="map" title="This floor has no plan." message={message} />;
   }
-  // The worst come first, and must be drawn last to lie on top.
   const pinned = floor.meters
     .filter(({ x, y }) => x !== null && y !== null)
-    .map((meter) => presentMeter(meter, now))
-    .reverse();
+    .map((meter) => presentMeter(meter, now));
   const unplaced = floor.meters.length - pinned.length;
   return (
     <>

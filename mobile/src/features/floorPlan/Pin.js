@@ -3,9 +3,10 @@ import { kindOf } from '../../entities/meter/meterKinds';
 import { statusLook } from '../../entities/meter/presence';
 import { themedStyles, TOUCH_TARGET, useTheme } from '../../shared/theme';
 import { light } from '../../shared/theme/palettes';
-import { Icon, Touchable } from '../../shared/ui';
+import { Icon, Touchable, useFirstFew } from '../../shared/ui';
 
 const MARK = 28;
+const FIRST_PINS = 30;
 
 /** A healthy pin shows its kind and any other its trouble, so status is never colour alone. */
 export function PinMark({ status, icon }) {
@@ -26,7 +27,7 @@ export function PinMark({ status, icon }) {
 }
 
 /** Placed in percentages of the image, so it stays on its spot at any size. */
-export function Pin({ meter, onPress }) {
+function Pin({ meter, onPress }) {
   const styles = useStyles();
   return (
     <Touchable
@@ -38,6 +39,12 @@ export function Pin({ meter, onPress }) {
     </Touchable>
   );
 }
+
+/** The worst `meters` come first, so they show soonest. They are drawn last, to lie on top. */
+export const Pins = ({ meters, onOpen }) =>
+  useFirstFew(meters, FIRST_PINS)
+    .map((meter) => <Pin key={meter.id} meter={meter} onPress={() => onOpen(meter)} />)
+    .reverse();
 
 const centred = { alignItems: 'center', justifyContent: 'center' };
 

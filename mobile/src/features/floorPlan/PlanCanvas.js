@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { radius, themedStyles, TOUCH_TARGET } from '../../shared/theme';
 import { ErrorState, LoadingState } from '../../shared/ui';
-import { Pin } from './Pin';
+import { Pins } from './Pin';
 import { usePlanImage } from './queries';
 
 const MARGIN = TOUCH_TARGET / 2;
@@ -45,10 +45,7 @@ export function PlanCanvas({ floor, pinned, zoom, onOpen }) {
               onError={() => setUnreadable(true)}
             />
           )}
-          {aspectRatio &&
-            pinned.map((meter) => (
-              <Pin key={meter.id} meter={meter} onPress={() => onOpen(meter)} />
-            ))}
+          {aspectRatio && <Pins meters={pinned} onOpen={onOpen} />}
         </View>
       </ScrollView>
       {!aspectRatio && (

@@ -3,8 +3,12 @@ import { NO_OWN_METERS } from '../../entities/meter/noOwnMeters';
 import { useAllMeters } from '../../entities/meter/queries';
 import { NotificationToggles } from '../../features/notices/NotificationToggles';
 import { useNotificationSettings } from '../../features/notices/queries';
-import { EmptyState, QueryView, Section } from '../../shared/ui';
+import { EmptyState, QueryView, Section, useFirstFew } from '../../shared/ui';
 import { AccountPage } from './AccountPage';
+
+const FIRST_ROWS = 8;
+
+const Rows = ({ meters, rowOf }) => useFirstFew(meters, FIRST_ROWS).map(rowOf);
 
 export function AccountScreen({ navigation }) {
   const meters = useAllMeters();
@@ -21,7 +25,13 @@ export function AccountScreen({ navigation }) {
     <AccountPage query={meters} alsoRefresh={[settings]}>
       <Section title="Your meters">
         <QueryView query={meters} loading="Loading your meters…">
-          {(all) => (all.length > 0 ? all.map(meterRow) : <EmptyState {...NO_OWN_METERS} />)}
+          {(all) =>
+            all.length > 0 ? (
+              <Rows meters={all} rowOf={meterRow} />
+            ) : (
+              <EmptyState {...NO_OWN_METERS} />
+            )
+          }
         </QueryView>
       </Section>
       <Section title="Notifications">

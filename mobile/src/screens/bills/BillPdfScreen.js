@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { useBillPdf } from '../../features/billPdf/queries';
 import { useBill } from '../../features/bills/queries';
 import { useShareFile } from '../../shared/files/useShareFile';
+import { loadRenderer } from '../../shared/pdf/loadRenderer';
 import { PdfViewer } from '../../shared/pdf/PdfViewer';
 import { Button, QueryScreen } from '../../shared/ui';
 import { hasDataToShow } from '../../shared/ui/QueryView';
@@ -25,6 +27,8 @@ function PdfOf({ bill }) {
 
 export function BillPdfScreen({ route }) {
   const bill = useBill(route.params.billId);
+  // While the PDF is on its way. The viewer shows a failure.
+  useEffect(() => void loadRenderer().catch(() => {}), []);
   if (!hasDataToShow(bill)) return <QueryScreen query={bill} loading={LOADING} />;
   return <PdfOf bill={bill.data} />;
 }

@@ -58,6 +58,8 @@ export function BillScreen({ navigation: { navigate }, route }) {
           </>
         )
       }
+      // A stay's card is tall, and the summary takes much of the first screenful.
+      firstRows={2}
       items={bill && partsOf(bill)}
       keyOf={({ stay }) => (stay ? `${stay.meterId} ${stay.from}` : 'closing')}
       renderItem={(part) =>

@@ -1,11 +1,5 @@
-import { Asset } from 'expo-asset';
 import { useEffect, useRef } from 'react';
-import { RENDERER_SCRIPTS } from './rendererScripts';
-
-const loadRenderer = () =>
-  Promise.all(
-    RENDERER_SCRIPTS.map((script) => import(/* @metro-ignore */ Asset.fromModule(script).uri)),
-  );
+import { loadRenderer } from './loadRenderer';
 
 const FILLS_PARENT = { position: 'absolute', inset: 0, overflow: 'auto' };
 

@@ -3,14 +3,17 @@ import { ScrollView, View } from 'react-native';
 import { radius, space, themedStyles, TOUCH_TARGET, useTheme } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useFirstFew } from './useFirstFew';
 
 // How much of the chips before the chosen one stays in view.
 const PEEK = 120;
+const FIRST_CHIPS = 10;
 
 /** A filter with one choice, which scrolls sideways to the edges of the page. */
 export function ChipGroup({ label, options, value, onChange }) {
   const styles = useStyles();
   const { colors, tones } = useTheme();
+  const chips = useFirstFew(options, FIRST_CHIPS);
   const strip = useRef(null);
   const places = useRef(new Map());
 
@@ -28,7 +31,7 @@ export function ChipGroup({ label, options, value, onChange }) {
   return (
     <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
       <View role="radiogroup" aria-label={label} style={styles.chips}>
-        {options.map((option) => {
+        {chips.map((option) => {
           const chosen = option.value === value;
           return (
             <Touchable

@@ -23,4 +23,5 @@ export { tabular, Text } from './Text';
 export { ToastHost } from './ToastHost';
 export { showToast } from './toastStore';
 export { Touchable } from './Touchable';
+export { useFirstFew } from './useFirstFew';
 export { useSearch } from './useSearch';
