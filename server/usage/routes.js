@@ -7,7 +7,7 @@ const summary = s.object({
   id: s.text,
   kind: s.text,
   direction: s.text,
-  meterNames: s.arrayOf(s.text),
+  meters: s.arrayOf(s.object({ id: s.text, name: s.text, tenantId: s.text })),
   unit: s.text,
   bars: s.arrayOf(s.object({ start: s.timestamp, value: amount, estimated: s.boolean })),
   total: amount,

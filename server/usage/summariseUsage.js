@@ -63,7 +63,7 @@ export function summariseUsage(uses, span) {
     id: first.id,
     kind: first.kind,
     direction: first.direction,
-    meterNames: uses.map(({ meter }) => meter.name),
+    meters: uses.map(({ meter: { id, name, tenantId } }) => ({ id, name, tenantId })),
     unit,
     bars,
     total: sum(bars),

@@ -5,7 +5,7 @@ import { useSession } from '../../shared/auth';
 import { withClockLead } from './presence';
 
 // The server scopes a tenant's meters already. The app checks again.
-function mayShow(meter) {
+export function mayShow(meter) {
   const { user } = useSession.getState();
   return user?.role === 'operator' || (Boolean(user?.tenantId) && meter.tenantId === user.tenantId);
 }

@@ -49,7 +49,7 @@ function UsageChart({ name, usage: { bars, unit }, period, today }) {
 }
 
 export function UsageCard({ usage, period, today }) {
-  const { meterNames, total, unit } = usage;
+  const { meters, total, unit } = usage;
   const { label: name, icon } = kindOf(usage);
   const change = usage.comparable && describeChange(total, usage.previousTotal);
   return (
@@ -57,7 +57,7 @@ export function UsageCard({ usage, period, today }) {
       <CardHeading
         icon={icon}
         title={name}
-        subtitle={meterNames.length > 1 ? countOf(meterNames.length, 'meter') : meterNames[0]}
+        subtitle={meters.length > 1 ? countOf(meters.length, 'meter') : meters[0].name}
       />
       {total === null ? (
         <Text variant="secondary">No readings for this {period.span}.</Text>

@@ -6,10 +6,13 @@ import {
   seedSmallMarina,
   withStandIn,
 } from '../../../testing';
+import { stopTampering, tamperWith } from '../../../testing/billing';
 
 const standIn = withStandIn();
 
 beforeAll(async () => publishRun(standIn, (await seedSmallMarina(standIn)).run));
+
+afterEach(stopTampering);
 
 test('acceptance 4: tenant scoping', async () => {
   await renderSignedIn(standIn, { tenant: 'chandlery' });
@@ -21,6 +24,16 @@ test('acceptance 4: tenant scoping', async () => {
   await openTab('Bills');
   await screen.findByText('£168.00');
   expect(screen.getAllByText('February 2026')).toHaveLength(1);
+});
+
+test('a neighbour’s use is not shown, even if the server sends it', async () => {
+  const cafe = await standIn.apiAs({ tenant: 'cafe' });
+  const { items } = await cafe.get('/usage?span=month&date=2026-03-01');
+  expect(items).toHaveLength(2);
+  tamperWith('/usage', async (real) => ({ items: [...items, ...(await real()).items] }));
+  await renderSignedIn(standIn, { tenant: 'chandlery' });
+  await screen.findByText('378 kWh');
+  expect(screen.queryByText(/1,008 kWh|25\.2 m³/)).toBeNull();
 });
 
 test('acceptance 9: compare units', async () => {
