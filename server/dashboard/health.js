@@ -8,7 +8,7 @@ export const PLACE_STATUSES = ['fault', 'warning', 'ok'];
 // What can be wrong with a meter, worst first.
 const URGENCY = ['critical', 'silent', 'warning', 'fallen', 'info', 'unheard'];
 
-export const byUrgency = (a, b) =>
+const byUrgency = (a, b) =>
   URGENCY.indexOf(a.kind) - URGENCY.indexOf(b.kind) ||
   Number(a.acknowledged) - Number(b.acknowledged) ||
   b.since - a.since;

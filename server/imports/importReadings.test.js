@@ -222,6 +222,8 @@ test('bad input names its row and cause, and nothing is stored', async (t) => {
   const { readings, readingsFile, hasReadings } = await testImports(t);
   const around = (row) =>
     csv('2024-01-01 00:00,1', '2024-01-01 01:00,1', row, '2024-01-01 03:00,1');
+  const hours = Array.from({ length: 24 }, (_, index) => `2024-06-01;${index + 1};0,${index}`);
+  const numberedHours = ['date;hour;use', ...hours].join('\n');
   for (const [text, message, options] of [
     [around('2024-01-01 02:00,abc'), /in\.csv, row 4: "abc" is not a number/],
     [around('2024-01-01 02:00,5 Wh'), /row 4: "5 Wh" is not a number of kWh/],
@@ -241,6 +243,8 @@ test('bad input names its row and cause, and nothing is stored', async (t) => {
     [csv('45292,1', '45293,1'), /day numbers/],
     ['1\n'.repeat(600_001), /over 600,000 lines/],
     [csv('2024-01-13 00:00 CET,1', '2024-01-13 01:00,1'), /row 2: .*zone by letters/],
+    [numberedHours, /row 2: column 2 \(hour\) numbers the hours/, { value: 'use' }],
+    [numberedHours, /numbers the hours/, { time: 'date,hour', value: 'use' }],
     [csv(), /holds no readings/],
     ['', /it is empty/],
   ]) {

@@ -5,6 +5,8 @@ import { isTotalLabel, refuseOverflow } from '../table/readTable.js';
 import { cellShapeOf, startsOfSpans } from './timeSpans.js';
 import { isNoValue, looksLikeValue, withoutUnit } from './values.js';
 
+const FEWEST_HOURS = 23;
+
 /** Sorts the rows under the header into those with a time and the rest, which it counts. */
 function timedRows(table, { header, time, value, where }, skipped) {
   const body = table.rows.filter((row) => row.number > (header?.number ?? 0));
@@ -28,6 +30,19 @@ function timedRows(table, { header, time, value, where }, skipped) {
   return timed;
 }
 
+/** Portals differ on what hour 3 or 25 means when the clocks change, so such a column is not read. */
+function refuseNumberedHours(table, timed, { headings, time, value }) {
+  const day = timed.slice(0, FEWEST_HOURS).map(({ row }) => row.cells);
+  if (day.length < FEWEST_HOURS || day.some((cells) => cells[time[0]] !== day[0][time[0]])) return;
+  if (time.some((index) => ['time', 'dateTime'].includes(cellShapeOf(day[0][index])))) return;
+  const countsUp = (first, column) =>
+    column !== value && day.every((cells, hour) => Number(cells[column]) === Number(first) + hour);
+  const column = day[0].findIndex(countsUp);
+  if (column < 0) return;
+  const cause = `column ${headings.nameOf([column])} numbers the hours of a day instead of giving their times. Write them like 01:00, and add --stamp end if that is when the hour ends.`;
+  throw table.refuse(timed[0].row, cause);
+}
+
 function withoutEnds(table, timed, { as, stamp }) {
   const starts = timed.length > 0 && startsOfSpans(timed.map(({ text }) => text));
   if (!starts) return timed;
@@ -44,6 +59,7 @@ function withoutEnds(table, timed, { as, stamp }) {
  */
 export function readEntries(table, columns, options, skipped) {
   const timed = withoutEnds(table, timedRows(table, columns, skipped), options);
+  refuseNumberedHours(table, timed, columns);
   const order = dateOrderOf(table, timed, options.dateOrder);
   const numbers = timed.map(({ row, valueText }) => ({
     row,
