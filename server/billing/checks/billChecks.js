@@ -6,7 +6,8 @@ import { LARGE_PRICE_SHARE, LEAST_MONEY } from './thresholds.js';
 /** Large changes that the meters' use does not explain: new prices, and adjustments. */
 export function billChecks({ lines, comparison }, currency) {
   if (!comparison) return [];
-  const last = `${formatMoney(comparison.total, currency)} for ${formatPeriod(comparison.period)}`;
+  const last = () =>
+    `${formatMoney(comparison.total, currency)} for ${formatPeriod(comparison.period)}`;
   const least = Math.max(LEAST_MONEY, Math.abs(comparison.total) * LARGE_PRICE_SHARE);
   return [
     ['New prices', comparison.reasons.find(({ kind }) => kind === 'price')?.amount ?? 0],
@@ -16,7 +17,7 @@ export function billChecks({ lines, comparison }, currency) {
     .map(([cause, amount]) => ({
       kind: 'large_change',
       meterId: null,
-      message: `${cause} ${amount > 0 ? 'raise' : 'lower'} this bill by ${formatMoney(Math.abs(amount), currency)}. The last bill was ${last}.`,
+      message: `${cause} ${amount > 0 ? 'raise' : 'lower'} this bill by ${formatMoney(Math.abs(amount), currency)}. The last bill was ${last()}.`,
     }));
 }
 
