@@ -45,7 +45,7 @@ export async function* measureMonth({ db, estate, now }, meters, period, lastUse
     const cut = batch.map((meter) => spansOfMonth(meter, monthAt(meter.site)));
     const allSpans = cut.flat();
     const days = await loadUseWithin(db, allSpans, loadWholeDays);
-    allSpans.forEach((span, index) => (span.days = days[index].map(withRange)));
+    allSpans.forEach((span, index) => (span.days = Array.from(days[index], withRange)));
     const lastMonths = await loadLastMonth(db, batch, period, lastUse);
     yield batch.map((meter, index) => {
       const stays = priceMeter(cut[index], monthAt(meter.site));
