@@ -8,5 +8,7 @@ test('ids are UUIDs that keep their order while the clock stands still or goes b
   t.mock.timers.setTime(Date.UTC(2029, 0));
   ids.push(newId());
   assert.deepEqual([...new Set(ids)].sort(), ids);
-  assert.ok(ids.every((id) => /^[\da-f]{8}-[\da-f]{4}-7[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/.test(id)));
+  assert.ok(
+    ids.every((id) => /^[\da-f]{8}-[\da-f]{4}-7[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/.test(id)),
+  );
 });
