@@ -47,6 +47,51 @@ test('a call takes 20,000 readings, and refuses more than its limit whole', asyn
   assert.equal((await gateway.post('/ingest', { readings: Array(100_001).fill({}) })).status, 413);
 });
 
+test('a block stores what its readings would one by one', async (t) => {
+  const { send, use } = await meteredSite(t, { meters: [{ serial: 'M' }, { serial: 'R' }] });
+  const first = '2024-08-01T00:00:00Z';
+  const blocks = [
+    { start: first, minutes: 15, values: [1.5, null, 0, 2] },
+    { serial: 'R', at: first, minutes: 15, registers: [10, 11, null, 15] },
+  ];
+  assert.equal((await send(blocks)).accepted, 6);
+  const oneByOne = [
+    ...intervals(blocks[0].values).filter(({ value }) => value !== null),
+    ...registers(blocks[1].registers)
+      .filter(({ register }) => register !== null)
+      .map((read) => ({ ...read, serial: 'R' })),
+  ];
+  assert.deepEqual(await send(oneByOne), { accepted: 0, duplicates: 6, rejected: [] });
+  const { items } = await use('2024-08-01', '2024-08-01', { interval: '15m' });
+  assert.deepEqual(
+    items.slice(0, 5).map(({ value }) => value),
+    [1.5, null, 0, 2, null],
+  );
+  assert.equal((await use('2024-08-01', '2024-08-01', { serial: 'R' })).total, 5);
+});
+
+test("a block's bad value is rejected by its place, and a bad block whole", async (t) => {
+  const { gateway, use } = await meteredSite(t);
+  const block = { serial: 'M', start: '2024-08-01T00:00:00Z', minutes: 15 };
+  const sent = [
+    [{ ...block, values: [1, '2', 4] }, /^values\[1\]: value is not a finite/],
+    [{ ...block, values: 3 }, /not a list/],
+    [{ ...block, values: [1], minutes: '15' }, /needs minutes/],
+    [{ ...block, values: [1], value: 1 }, /mixes a list/],
+    [{ ...block, registers: [1] }, /mixes the fields/],
+    [{ ...block, start: undefined, values: [1] }, /ISO 8601/],
+  ];
+  const { body } = await gateway.post('/ingest', { readings: sent.map(([each]) => each) });
+  assert.deepEqual(
+    body.rejected.map(({ index }) => index),
+    [...sent.keys()],
+  );
+  for (const { index, reason } of body.rejected) assert.match(reason, sent[index][1]);
+  assert.equal((await use('2024-08-01')).total, 5);
+  const half = { ...block, values: Array(50_001).fill(1) };
+  assert.equal((await gateway.post('/ingest', { readings: [half, half] })).status, 413);
+});
+
 test('a meter was last seen at its newest reading, not when that arrived', async (t) => {
   const site = await meteredSite(t);
   await site.send([{ at: '2024-08-15T09:00:00Z', power: 4 }]);

@@ -4,7 +4,6 @@ import { pageDayOf } from './page.js';
 // An older reading is history being caught up, and says nothing of whether the meter is live.
 const LIVE_WITHIN = HOUR;
 
-export const timeOf = (reading) => reading.at ?? reading.start;
 const earliest = (known, instant) => (known === null || instant < known ? instant : known);
 const latest = (known, instant) => (known === null || instant > known ? instant : known);
 
@@ -25,37 +24,40 @@ function noteArrival(state, seenAt, now) {
 }
 
 /**
- * Puts one meter's readings, in time order, into its loaded pages and state. Gives how many were
+ * Puts one meter's arrival into its loaded pages and state. Gives how many were
  * new or corrections, and the spans in which intervals and register reads changed.
  */
-export function receive({ pages, state }, readings, { now, live }) {
+export function receive({ pages, state }, { times, durations, amounts, powers }, { now, live }) {
   const intervals = { from: Infinity, to: -Infinity };
   const registers = { from: Infinity, to: -Infinity };
   let accepted = 0;
   let newest = -Infinity;
   let page = null;
-  for (const reading of readings) {
-    const at = timeOf(reading);
+  for (let index = 0; index < times.length; index += 1) {
+    const at = times[index];
     if (page?.day !== pageDayOf(at)) page = pages.open(pageDayOf(at));
-    const { duration, register, power } = reading;
+    const duration = durations[index];
+    const amount = amounts[index];
+    const power = powers[index];
+    const isInterval = !Number.isNaN(duration);
     let changed = false;
-    if (duration != null && page.intervals.put(at - page.start, reading.value, duration)) {
+    if (isInterval && page.intervals.put(at - page.start, amount, duration)) {
       changed = true;
       widen(intervals, at, at + duration);
       state.longestInterval = latest(state.longestInterval, duration);
     }
-    if (register != null && page.registers.put(at - page.start, register)) {
+    if (!isInterval && !Number.isNaN(amount) && page.registers.put(at - page.start, amount)) {
       changed = true;
       widen(registers, at, at);
     }
-    if (power != null && page.powers.put(at - page.start, power)) {
+    if (!Number.isNaN(power) && page.powers.put(at - page.start, power)) {
       changed = true;
       if (at >= (state.powerAt ?? at)) [state.power, state.powerAt] = [power, at];
     }
     if (!changed) continue;
     accepted += 1;
     page.changed = true;
-    newest = Math.max(newest, at + (duration ?? 0));
+    newest = Math.max(newest, isInterval ? at + duration : at);
   }
   if (accepted === 0) return { accepted };
 

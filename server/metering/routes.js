@@ -19,6 +19,7 @@ const ingestRoute = {
         readings: s.arrayOf({
           description:
             '`{serial, at, register, power}` with either value or both, or `{serial, start, minutes, value}`. ' +
+            'A block holds many, `minutes` apart: `{serial, at, minutes, registers}` or `{serial, start, minutes, values}`. ' +
             "Times are ISO 8601 with an offset. Values are in the meter's unit and kW, before its multiplier.",
         }),
       },

@@ -2,25 +2,17 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { inTransaction } from '../db/transactions.js';
 import { DAY, HOUR } from '../support/calendar.js';
 import { groupBy } from '../support/collections.js';
+import { Arrivals } from './arrivals.js';
 import { lockSites, MeteringWrites, wholeDays } from './meteringWrites.js';
 import { blankState, loadStates } from './meterStates.js';
 import { PageStore } from './pageStore.js';
-import { receive, timeOf } from './receive.js';
+import { receive } from './receive.js';
 import { extentOf, Timeline } from './timeline.js';
 
 // Bounds the memory held, and the time for which other work waits.
 const METER_DAYS_PER_ROUND = 400;
 // The dashboard keeps last week's days until a write reaches this far back.
 const PAST_AFTER = 5 * DAY;
-
-function inTimeOrder(readings) {
-  for (let index = 1; index < readings.length; index += 1) {
-    if (timeOf(readings[index]) < timeOf(readings[index - 1])) {
-      return readings.sort((a, b) => timeOf(a) - timeOf(b));
-    }
-  }
-  return readings;
-}
 
 function* roundsOf(arrivals) {
   let round = [];
@@ -48,7 +40,7 @@ async function storeRound(trx, writes, arrivals, context) {
   );
   let accepted = 0;
   for (const [index, timeline] of timelines.entries()) {
-    const change = receive(timeline, arrivals[index].readings, context);
+    const change = receive(timeline, arrivals[index], context);
     if (change.accepted === 0) continue;
     accepted += change.accepted;
     const stepped = change.registers && (await timeline.reclean(change.registers));
@@ -69,15 +61,12 @@ async function refreshMeters(platform, trx, arrivals) {
 
 /**
  * Stores readings that passed `problemWith`, and the use that follows from them, all or nothing.
- * A reading is `{meter, at, register, power}` or `{meter, start, duration, value}`. `live` means
- * that a gateway or the meter itself sent them. `alongside` writes more in the same transaction.
+ * `live` means that a gateway or the meter itself sent them. `alongside` writes more in the same
+ * transaction.
  */
-export async function storeReadings(platform, readings, { live, trx: callers, alongside } = {}) {
-  if (readings.length === 0) return { accepted: 0, duplicates: 0 };
-  const arrivals = [...groupBy(readings, ({ meter }) => meter.id).values()].map((own) => {
-    inTimeOrder(own);
-    return { meter: own[0].meter, readings: own, from: timeOf(own[0]), to: timeOf(own.at(-1)) };
-  });
+export async function storeArrivals(platform, gathered, { live, trx: callers, alongside } = {}) {
+  if (gathered.count === 0) return { accepted: 0, duplicates: 0 };
+  const arrivals = gathered.ofEachMeter();
   return inTransaction(callers ?? platform.db, async (trx) => {
     const meters = arrivals.map(({ meter }) => meter);
     const revisions = await lockSites(trx, meters);
@@ -90,6 +79,13 @@ export async function storeReadings(platform, readings, { live, trx: callers, al
       await letOthersRun();
     }
     if (accepted > 0) await alongside?.(trx);
-    return { accepted, duplicates: readings.length - accepted };
+    return { accepted, duplicates: gathered.count - accepted };
   });
+}
+
+/** The same for a list of readings. */
+export function storeReadings(platform, readings, options) {
+  const gathered = new Arrivals();
+  for (const reading of readings) gathered.add(reading);
+  return storeArrivals(platform, gathered, options);
 }

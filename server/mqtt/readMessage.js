@@ -1,6 +1,6 @@
 import { convertUnit } from '#rules/units';
 import { EARLIEST } from '../metering/checkReading.js';
-import { parseInstant } from '../metering/ingest.js';
+import { parseInstant } from '../metering/parseInstant.js';
 import { DEVICES } from './devices.js';
 
 const DECIMAL = /^-?\d+(\.\d+)?$/;

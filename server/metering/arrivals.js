@@ -1,0 +1,61 @@
+const COLUMNS = ['times', 'durations', 'amounts', 'powers'];
+
+/**
+ * One meter's new readings, as columns of plain numbers, which cost the garbage collector nothing.
+ * NaN is a value that was not sent. An amount is an interval's use, or else a register.
+ */
+class Arrival {
+  times = [];
+  durations = [];
+  amounts = [];
+  powers = [];
+  #isInOrder = true;
+
+  constructor(meter) {
+    this.meter = meter;
+  }
+
+  get from() {
+    return this.times[0];
+  }
+
+  get to() {
+    return this.times[this.times.length - 1];
+  }
+
+  add({ at, register, power, start, duration, value }) {
+    const time = at ?? start;
+    if (this.times.length > 0 && time < this.to) this.#isInOrder = false;
+    this.times.push(time);
+    this.durations.push(duration ?? NaN);
+    this.amounts.push((duration == null ? register : value) ?? NaN);
+    this.powers.push(power ?? NaN);
+  }
+
+  /** Readings of one instant keep their order, so that the last of them stands. */
+  inTimeOrder() {
+    if (this.#isInOrder) return this;
+    const { times } = this;
+    const order = [...times.keys()].sort((a, b) => times[a] - times[b]);
+    for (const column of COLUMNS) this[column] = order.map((index) => this[column][index]);
+    return this;
+  }
+}
+
+/** Gathers readings by meter: `{meter, at, register, power}` or `{meter, start, duration, value}`. */
+export class Arrivals {
+  #byMeterId = new Map();
+  count = 0;
+
+  add(reading) {
+    const { meter } = reading;
+    let arrival = this.#byMeterId.get(meter.id);
+    if (!arrival) this.#byMeterId.set(meter.id, (arrival = new Arrival(meter)));
+    arrival.add(reading);
+    this.count += 1;
+  }
+
+  ofEachMeter() {
+    return Array.from(this.#byMeterId.values(), (arrival) => arrival.inTimeOrder());
+  }
+}
