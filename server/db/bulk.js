@@ -1,14 +1,15 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, SqliteAdapter } from 'kysely';
 
 // The query builder costs more than the database on thousands of rows, so these write plain SQL.
 // Table and column names come from our own code, never from input.
 
-const ROWS_PER_STATEMENT = [128, 16, 4, 1];
+const ROWS_PER_STATEMENT = [128, 32, 8, 1];
 const quoted = (name) => `"${name}"`;
 
+export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
+
 function placeholders(db, rowCount, columnCount) {
-  const numbered = db.getExecutor().adapter.constructor.name === 'PostgresAdapter';
-  if (!numbered) {
+  if (isSqlite(db)) {
     return Array(rowCount)
       .fill(`(${Array(columnCount).fill('?')})`)
       .join();
@@ -27,6 +28,21 @@ function conflictClause(columns, { replaceOn, ignoreOn }) {
   return ` on conflict (${replaceOn.map(quoted)}) do update set ${updates}`;
 }
 
+// Our own code has few kinds of insert, and each one's long text is slow to write and to look up.
+const statements = new Map();
+
+function statementFor(db, { table, columns, size, onConflict }) {
+  const key = JSON.stringify([isSqlite(db), table, columns, size, onConflict]);
+  if (!statements.has(key)) {
+    const head = `insert into ${quoted(table)} (${columns.map(quoted)}) values `;
+    statements.set(
+      key,
+      head + placeholders(db, size, columns.length) + conflictClause(columns, onConflict),
+    );
+  }
+  return statements.get(key);
+}
+
 /**
  * Inserts rows that all have the first row's keys. `replaceOn` or `ignoreOn` lists the unique
  * columns on which an existing row is overwritten or kept. Call it within a transaction.
@@ -34,13 +50,11 @@ function conflictClause(columns, { replaceOn, ignoreOn }) {
 export async function insertRows(db, table, rows, onConflict = {}) {
   if (rows.length === 0) return;
   const columns = Object.keys(rows[0]);
-  const head = `insert into ${quoted(table)} (${columns.map(quoted)}) values `;
-  const tail = conflictClause(columns, onConflict);
   let next = 0;
   // A few fixed sizes keep the statements few enough to stay prepared.
   for (const size of ROWS_PER_STATEMENT) {
     if (rows.length - next < size) continue;
-    const text = head + placeholders(db, size, columns.length) + tail;
+    const text = statementFor(db, { table, columns, size, onConflict });
     for (; rows.length - next >= size; next += size) {
       const parameters = [];
       for (let index = next; index < next + size; index += 1) {

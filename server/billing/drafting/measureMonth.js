@@ -1,11 +1,11 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { loadUseWithin } from '../../metering/useWithin.js';
+import { loadWholeDays } from '../../metering/wholeDays.js';
 import { chunksOf } from '../../support/collections.js';
 import { priceMeter } from '../pricing/priceMeter.js';
 import { monthsOf, spansOfMonth } from '../pricing/spans.js';
 import { coverageOf } from './coverage.js';
 import { loadLastMonth } from './lastMonth.js';
-import { loadWholeDays } from './wholeDays.js';
 
 // Few enough that other requests wait only milliseconds, and that slots never pile up in memory.
 const METERS_AT_ONCE = 100;

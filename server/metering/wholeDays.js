@@ -1,7 +1,8 @@
-import { SqliteAdapter, sql } from 'kysely';
-import { dayLists } from '../../metering/dayRanges.js';
-import { loadDays } from '../../metering/meterDays.js';
-import { dayFromSlots, unpackSlots } from '../../metering/slots.js';
+import { sql } from 'kysely';
+import { isSqlite } from '../db/bulk.js';
+import { dayLists } from './dayRanges.js';
+import { loadDays } from './meterDays.js';
+import { dayFromSlots, unpackSlots } from './slots.js';
 
 // Handing a row from the database to JavaScript costs several times more than finding it. So the
 // database joins the slots of all the meters into one row a day.
@@ -9,7 +10,6 @@ import { dayFromSlots, unpackSlots } from '../../metering/slots.js';
 const HAS_READS = '+';
 
 function selectJoinedDays(db, meterIds, days) {
-  const isSqlite = db.getExecutor().adapter instanceof SqliteAdapter;
   return db
     .selectFrom('meterDays')
     .select([
@@ -17,7 +17,7 @@ function selectJoinedDays(db, meterIds, days) {
       sql`string_agg(case when opening is null then "meterId" else ${sql.lit(HAS_READS)} || "meterId" end, ',')`.as(
         'labels',
       ),
-      sql`cast(string_agg(slots, '') as ${sql.raw(isSqlite ? 'blob' : 'bytea')})`.as('slots'),
+      sql`cast(string_agg(slots, '') as ${sql.raw(isSqlite(db) ? 'blob' : 'bytea')})`.as('slots'),
       sql`max(length(slots))`.as('size'),
     ])
     .where('day', 'in', days)
@@ -44,7 +44,7 @@ async function addReads(db, rowsWithReads) {
 }
 
 /**
- * As metering's `loadDays`, for a batch of meters and a month or less. Reads are certain only on a
+ * As `loadDays`, for a batch of meters and a month or less. Reads are certain only on a
  * meter's first and last days that have any, which is all that a bill shows.
  */
 export async function loadWholeDays(db, meters, firstDay, endDay) {
