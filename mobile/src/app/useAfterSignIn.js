@@ -13,11 +13,8 @@ export function useAfterSignIn() {
   const [result, setResult] = useState(null);
 
   useEffect(() => {
-    if (!firstScreenIsUp || result) return undefined;
-    const load = () => import('./afterSignIn').then(setResult, (error) => setResult({ error }));
-    // The second frame begins once the first has been painted.
-    let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(load)));
-    return () => cancelAnimationFrame(frame);
+    if (!firstScreenIsUp || result) return;
+    import('./afterSignIn').then(setResult, (error) => setResult({ error }));
   }, [firstScreenIsUp, result]);
 
   useEffect(() => (locked ? result?.rehearse?.() : undefined), [locked, result]);
