@@ -1,6 +1,7 @@
 import { startAccountJobs } from '../accounts/jobs.js';
 import { startAlarmJobs } from '../alarms/jobs.js';
 import { approveRun } from '../billing/approveRun.js';
+import { retryRun } from '../billing/deliveries.js';
 import { ensureRun, recalculateRun } from '../billing/drafts.js';
 import { exportRun } from '../billing/exportRun.js';
 import { startBillingJobs } from '../billing/jobs.js';
@@ -19,6 +20,7 @@ const TASKS = {
   approveRun,
   publishRun,
   sendRun,
+  retryRun,
   exportRun,
   billPdf,
 };

@@ -14,7 +14,7 @@ import {
 import { OUTCOMES } from '../notices/deliveryReport.js';
 import { acknowledgeChecks } from './acknowledgements.js';
 import { BILL_ORDERS, listIssuedBills, listRunBills, loadBill } from './bills.js';
-import { listDeliveries, retryRun } from './deliveries.js';
+import { listDeliveries } from './deliveries.js';
 import { addEntry, removeEntry, setHeld } from './draftBills.js';
 import { listRuns, loadRun } from './runView.js';
 import * as schemas from './schemas.js';
@@ -154,7 +154,7 @@ function runActions(app, platform, backOffice) {
       summary: 'Queue again what did not reach its tenant',
       body: nullable(object({ billIds: schemas.ids })),
     },
-    onRun(retryRun.bind(null, platform)),
+    onRun(backOffice.retryRun),
   );
   action(
     'bills/:billId/hold',

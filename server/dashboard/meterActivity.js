@@ -1,10 +1,10 @@
 import { liveUnit, unitFamily } from '#rules/units';
 import { listEvents } from '../events/listEvents.js';
 import { MICRO } from '../metering/amounts.js';
-import { scaleTo } from '../metering/subMeters.js';
 import { loadDays } from '../metering/meterDays.js';
 import { loadPowerSamples } from '../metering/powerSamples.js';
 import { ESTIMATED, KNOWN, PARTIAL } from '../metering/slots.js';
+import { scaleTo } from '../metering/subMeters.js';
 import { DAY, HOUR, SLOT } from '../support/calendar.js';
 import { groupBy } from '../support/collections.js';
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { loadDays } from './meterDays.js';
-import { daysOfPeriod, HOUR } from '../support/calendar.js';
 import { billingSite, meter } from '../billing/testing/billingSite.js';
+import { daysOfPeriod, HOUR } from '../support/calendar.js';
+import { loadDays } from './meterDays.js';
 import { loadWholeDays } from './wholeDays.js';
 
 const essentialsOf = (rows) => ({
