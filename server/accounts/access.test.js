@@ -23,6 +23,7 @@ const OPEN_BEYOND_OPERATORS = {
   session: /^(GET \/me|PUT \/auth\/password)$/,
   member:
     /^(GET \/(meters|bills)(\/:id(\/pdf)?)?|GET \/readings|\w+ \/(notices.*|notification-settings|devices))$/,
+  tenant: /^GET \/usage$/,
   gateway: /^POST \/ingest$/,
 };
 

@@ -56,6 +56,7 @@ export const exampleFields = (ids) => ({
   ids: [ids.alarmId],
   scopeId: ids.siteId,
   period: '2020-02',
+  date: '2020-02-01',
   from: '2020-02-01',
   to: '2020-02-29',
   at: '2020-03-12 09:00',
