@@ -18,6 +18,8 @@ async function showIn(page, colorScheme) {
 
 /** Fails on anything that axe rates serious or critical on the page as it stands, light or dark. */
 export async function expectAccessible(page) {
+  // A sheet gets its role once it has slid in.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   const axe = () => new AxeBuilder({ page }).options({ resultTypes: ['violations'] });
   expect(await seriousFindings(axe()), 'In the light').toEqual([]);
   await showIn(page, 'dark');

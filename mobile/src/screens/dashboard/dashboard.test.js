@@ -98,7 +98,8 @@ test('a plan seen once is kept sealed, opens offline, and is erased at sign-out'
   const kept = [...files.values()].map((bytes) => Buffer.from(bytes).toString('latin1'));
   expect(kept).toEqual([expect.not.stringContaining('<svg')]);
 
-  await cacheIsStored('plan?version=');
+  // Only the floor's own answer lists meters.
+  await cacheIsStored('"meters":[');
   setNetwork(false);
   await relaunch();
   await renderApp();
