@@ -48,10 +48,11 @@ class Handle {
 
   run(text, parameters = []) {
     const { statement, toRow } = this.#statements.memo(text);
-    if (toRow) return { rows: statement.all(parameters).map(toRow) };
+    // The native module reads arguments much faster than it reads an array.
+    if (toRow) return { rows: statement.all(...parameters).map(toRow) };
     // What `select *` gives is about to change.
     if (text.startsWith('alter table')) this.#statements.clear();
-    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    return { rows: [], numAffectedRows: BigInt(statement.run(...parameters).changes) };
   }
 }
 
