@@ -15,6 +15,10 @@ class Arrival {
     this.meter = meter;
   }
 
+  get count() {
+    return this.times.length;
+  }
+
   get from() {
     return this.times[0];
   }
@@ -45,17 +49,16 @@ class Arrival {
 /** Gathers readings by meter: `{meter, at, register, power}` or `{meter, start, duration, value}`. */
 export class Arrivals {
   #byMeterId = new Map();
-  count = 0;
 
-  add(reading) {
-    const { meter } = reading;
+  of(meter) {
     let arrival = this.#byMeterId.get(meter.id);
     if (!arrival) this.#byMeterId.set(meter.id, (arrival = new Arrival(meter)));
-    arrival.add(reading);
-    this.count += 1;
+    return arrival;
   }
 
   ofEachMeter() {
-    return Array.from(this.#byMeterId.values(), (arrival) => arrival.inTimeOrder());
+    return [...this.#byMeterId.values()]
+      .filter((arrival) => arrival.count > 0)
+      .map((arrival) => arrival.inTimeOrder());
   }
 }

@@ -25,20 +25,19 @@ class CleanerState {
 }
 
 /**
- * Turns register reads, given in time order, into steps of use, each a `Measure`. It can be saved
+ * Turns register reads, given in time order, into `steps` of use, each a `Measure`. It can be saved
  * between any two reads and resumed from there.
  */
 export class RegisterCleaner {
   #wrapsAt;
   #swaps;
   #state;
-  #onStep;
+  steps = [];
 
-  constructor({ wrapsAt, swaps = [] }, saved, onStep) {
+  constructor({ wrapsAt, swaps = [] }, saved) {
     this.#wrapsAt = wrapsAt;
     this.#state = new CleanerState(JSON.parse(saved ?? '{}'));
     this.#swaps = swaps.filter((swap) => this.#state.isFresh || swap.at > this.#state.at);
-    this.#onStep = onStep;
   }
 
   save() {
@@ -120,19 +119,16 @@ export class RegisterCleaner {
 
   #step(to, closing, amount, reset = false) {
     const { at: from, value: opening, held } = this.#state;
-    const estimated = !held && this.#isGap(to - from);
-    if (held || this.#onStep) {
-      const step = new Measure(from, to, amount, opening, closing);
-      step.estimated = estimated;
-      step.reset = reset;
-      this.#giveOut(step);
-    }
+    const step = new Measure(from, to, amount, opening, closing);
+    step.estimated = !held && this.#isGap(to - from);
+    step.reset = reset;
+    this.#giveOut(step);
     this.#settle(to, closing);
   }
 
   #giveOut(step) {
     const { held } = this.#state;
-    if (!held) this.#onStep?.(step);
+    if (!held) this.steps.push(step);
     else if (held.push(step) === STEPS_TO_SHOW_PACE) this.#releaseHeld();
   }
 

@@ -5,9 +5,8 @@ import { rememberingParser } from './parseInstant.js';
 
 // A class, because literals whose numbers are now whole and now not can run ten times slower.
 class Reading {
-  constructor(meter, { register, power, start, minutes, value }, instant) {
+  constructor({ register, power, start, minutes, value }, instant) {
     const isInterval = start != null;
-    this.meter = meter;
     this.at = isInterval ? null : instant;
     this.register = register;
     this.power = power;
@@ -41,39 +40,48 @@ function problemWithBlock(sent) {
     : 'a list needs minutes, a whole number above 0';
 }
 
+function take(arrival, sent, instant, now) {
+  const reading = new Reading(sent, instant);
+  const reason = problemWith(reading, now);
+  if (!reason) arrival.add(reading);
+  return reason;
+}
+
+/** Gives what is wrong with each of the block's readings that was not taken. */
+function takeBlock(arrival, sent, first, now) {
+  const { start, minutes } = sent;
+  const name = sent.values == null ? 'registers' : 'values';
+  const reasons = [];
+  sent[name].forEach((item, position) => {
+    if (item === null) return;
+    const one = name === 'values' ? { start, minutes, value: item } : { register: item };
+    const reason = take(arrival, one, first + position * minutes * MINUTE, now);
+    if (reason) reasons.push(`${name}[${position}]: ${reason}`);
+  });
+  return reasons;
+}
+
 /** Sorts what a site's gateway sent into good `arrivals`, and the `rejected` with their reasons. */
 export function sortOut(sentReadings, { metersBySerial, site, now }) {
   const instantOf = rememberingParser();
   const arrivals = new Arrivals();
+  const bySerial = new Map();
   const rejected = [];
-
-  function take(meter, sent, instant) {
-    const reading = new Reading(meter, sent, instant);
-    const reason = problemWith(reading, now);
-    if (!reason) arrivals.add(reading);
-    return reason;
-  }
-
-  function takeBlock(meter, sent, first, index) {
-    const { start, minutes } = sent;
-    const name = sent.values == null ? 'registers' : 'values';
-    sent[name].forEach((item, position) => {
-      if (item === null) return;
-      const one = name === 'values' ? { start, minutes, value: item } : { register: item };
-      const reason = take(meter, one, first + position * minutes * MINUTE);
-      if (reason) rejected.push({ index, reason: `${name}[${position}]: ${reason}` });
-    });
-  }
-
   for (let index = 0; index < sentReadings.length; index += 1) {
     const sent = sentReadings[index];
-    const meter = metersBySerial.get(sent?.serial);
+    let arrival = bySerial.get(sent?.serial);
+    if (!arrival && metersBySerial.has(sent?.serial)) {
+      bySerial.set(sent.serial, (arrival = arrivals.of(metersBySerial.get(sent.serial))));
+    }
     const isBlock = listOf(sent) != null;
-    let reason = problemWithSender(sent, meter, site) ?? (isBlock ? problemWithBlock(sent) : null);
+    let reason =
+      problemWithSender(sent, arrival?.meter, site) ?? (isBlock ? problemWithBlock(sent) : null);
     if (!reason) {
       const instant = instantOf(sent.start ?? sent.at);
-      if (isBlock) takeBlock(meter, sent, instant, index);
-      else reason = take(meter, sent, instant);
+      if (!isBlock) reason = take(arrival, sent, instant, now);
+      else
+        for (const each of takeBlock(arrival, sent, instant, now))
+          rejected.push({ index, reason: each });
     }
     if (reason) rejected.push({ index, reason });
   }

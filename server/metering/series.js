@@ -50,11 +50,20 @@ export class Series {
     return true;
   }
 
+  #isCrowded(most) {
+    const { times } = this;
+    for (let index = most; index < times.length; index += 1) {
+      if (times[index] - times[index - most] < SLOT) return true;
+    }
+    return false;
+  }
+
   /**
    * Where a slot has more than `most` values, keeps those at the indexes that `choose` gives. Slots
    * that hold any of the newest `spare` values are left whole.
    */
   thin({ most, spare = 0, choose }) {
+    if (!this.#isCrowded(most)) return;
     const { times, values } = this;
     let kept = 0;
     const keep = (index) => {

@@ -65,8 +65,9 @@ async function refreshMeters(platform, trx, arrivals) {
  * transaction.
  */
 export async function storeArrivals(platform, gathered, { live, trx: callers, alongside } = {}) {
-  if (gathered.count === 0) return { accepted: 0, duplicates: 0 };
   const arrivals = gathered.ofEachMeter();
+  const count = arrivals.reduce((sum, arrival) => sum + arrival.count, 0);
+  if (count === 0) return { accepted: 0, duplicates: 0 };
   return inTransaction(callers ?? platform.db, async (trx) => {
     const meters = arrivals.map(({ meter }) => meter);
     const revisions = await lockSites(trx, meters);
@@ -79,13 +80,13 @@ export async function storeArrivals(platform, gathered, { live, trx: callers, al
       await letOthersRun();
     }
     if (accepted > 0) await alongside?.(trx);
-    return { accepted, duplicates: gathered.count - accepted };
+    return { accepted, duplicates: count - accepted };
   });
 }
 
 /** The same for a list of readings. */
 export function storeReadings(platform, readings, options) {
   const gathered = new Arrivals();
-  for (const reading of readings) gathered.add(reading);
+  for (const reading of readings) gathered.of(reading.meter).add(reading);
   return storeArrivals(platform, gathered, options);
 }

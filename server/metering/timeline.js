@@ -36,6 +36,9 @@ function addIntervals(measures, page, window) {
 
 /** Everything that one meter has sent, read as measures. */
 export class Timeline {
+  // The steps from one page to the last read, where `reclean` has just found them.
+  #cleaned = null;
+
   constructor(db, meter, state) {
     this.meter = meter;
     this.state = state;
@@ -44,7 +47,7 @@ export class Timeline {
 
   /** The pages that reading `window` will usually need, for `PageStore.preload`. */
   pagesFor({ from, to }) {
-    const first = pageDayOf(from - Math.max(this.state.longestInterval ?? 0, 1));
+    const first = pageDayOf(from - (this.state.longestInterval ?? 0));
     return { store: this.pages, first, last: pageDayOf(to) };
   }
 
@@ -68,12 +71,15 @@ export class Timeline {
    */
   async reclean({ from, to }) {
     const { meter, state } = this;
-    let page = await this.#resumePoint(pageDayOf(from));
-    const cleaner = new RegisterCleaner(meter, page.cleanerState);
+    const { calendar } = meter.site;
+    // Use is derived by whole days, so the steps are wanted from the start of this one.
+    const first = await this.#resumePoint(pageDayOf(calendar.startOfDay(calendar.dayOf(from))));
+    const cleaner = new RegisterCleaner(meter, first.cleanerState);
+    let page = first;
     let lastGoodBefore;
     let lastReadAt;
     for (; page; page = await this.#registerPageFrom(page.day + 1)) {
-      const saved = cleaner.save();
+      const saved = (page === first && page.cleanerState) || cleaner.save();
       if (page.start > to && page.cleanerState === saved) break;
       page.changed ||= page.cleanerState !== saved;
       page.cleanerState = saved;
@@ -89,25 +95,30 @@ export class Timeline {
     if (page) return { from: start, to: lastReadAt };
 
     cleaner.finish();
+    this.#cleaned = { day: first.day, steps: cleaner.steps };
     const { at, value, fellAt } = cleaner.position;
     const end = Math.max(at, state.registerAt ?? at);
     Object.assign(state, { register: value, registerAt: at, fellAt });
     return end > start ? { from: start, to: end } : null;
   }
 
-  async #registerSteps({ from, to }) {
-    const steps = [];
-    if (this.state.firstRegisterDay === null) return steps;
+  /** Every step from the one that reaches `from` to the one that reaches `to`, and some more. */
+  async #stepsAround({ from, to }) {
     let page = await this.#resumePoint(pageDayOf(from));
-    const cleaner = new RegisterCleaner(this.meter, page.cleanerState, (step) => {
-      if (step.to > from && step.from < to) steps.push(step);
-    });
+    if (this.#cleaned?.day <= page.day) return this.#cleaned.steps;
+    const cleaner = new RegisterCleaner(this.meter, page.cleanerState);
     for (; page; page = await this.#registerPageFrom(page.day + 1)) {
       cleaner.readPage(page);
-      if (cleaner.position.at >= to) return steps;
+      if (cleaner.position.at >= to) return cleaner.steps;
     }
     cleaner.finish();
-    return steps;
+    return cleaner.steps;
+  }
+
+  async #registerSteps(window) {
+    if (this.state.firstRegisterDay === null) return [];
+    const steps = await this.#stepsAround(window);
+    return steps.filter(({ from, to }) => to > window.from && from < window.to);
   }
 
   async #intervals(window) {
