@@ -26,7 +26,8 @@ export const blankState = (meter) => ({
   lastDay: null,
   firstRegisterDay: null,
   lastRegisterDay: null,
-  longestInterval: null,
+  // How far any interval runs past the end of its page. Null for a meter that has sent none.
+  intervalOverhang: null,
 });
 
 /**

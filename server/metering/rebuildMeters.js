@@ -40,7 +40,7 @@ export async function rebuildMeters(trx, meters) {
     const timeline = new Timeline(trx, meter, state);
     const received = {
       from: state.firstDay * DAY,
-      to: (state.lastDay + 1) * DAY + state.longestInterval,
+      to: (state.lastDay + 1) * DAY + state.intervalOverhang,
     };
     await timeline.pages.load(state.firstDay, state.lastDay);
     // The first page's saved state is always the fresh one, so this cleans from the very start.

@@ -1,4 +1,4 @@
-import { HOUR, SLOT } from '../support/calendar.js';
+import { DAY, HOUR, SLOT } from '../support/calendar.js';
 import { pageDayOf } from './page.js';
 
 // An older reading is history being caught up, and says nothing of whether the meter is live.
@@ -32,6 +32,7 @@ export function receive({ pages, state }, { times, durations, amounts, powers },
   const registers = { from: Infinity, to: -Infinity };
   let accepted = 0;
   let newest = -Infinity;
+  let overhang = state.intervalOverhang ?? 0;
   let page = null;
   for (let index = 0; index < times.length; index += 1) {
     const at = times[index];
@@ -44,7 +45,7 @@ export function receive({ pages, state }, { times, durations, amounts, powers },
     if (isInterval && page.intervals.put(at - page.start, amount, duration)) {
       changed = true;
       widen(intervals, at, at + duration);
-      state.longestInterval = latest(state.longestInterval, duration);
+      overhang = Math.max(overhang, at + duration - page.start - DAY);
     }
     if (!isInterval && !Number.isNaN(amount) && page.registers.put(at - page.start, amount)) {
       changed = true;
@@ -71,6 +72,7 @@ export function receive({ pages, state }, { times, durations, amounts, powers },
   if (live) noteArrival(state, seenAt, now);
 
   if (intervals.from < intervals.to) {
+    state.intervalOverhang = overhang;
     // Rounding carries forward, so the later intervals of a page may move by a millionth.
     for (const { start, intervals: series } of pages.changedPages()) {
       series.times.forEach((time, index) => {

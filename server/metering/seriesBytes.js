@@ -1,6 +1,11 @@
-// A series is stored little-endian: every value (float64), then each column of whole milliseconds
-// (times, and for intervals durations) as uint32. Where every column rises evenly, as most do, each
-// is only its first number and its step (int32), and a last byte makes the length odd to say so.
+// A series is stored little-endian: a byte of flags, every value, and then each column of whole
+// milliseconds (times, and for intervals durations). Writing is most of an ingest's time, so the
+// flags allow a shorter form for what most meters send.
+
+/** Values are int32 thousandths, and not float64. */
+const THOUSANDTHS = 1;
+/** Each column is its first number (uint32) and its step (int32), and not a uint32 for each value. */
+const EVEN = 2;
 
 // Shorter series gain nothing, and their steps might not fit.
 const SHORTEST_EVEN = 4;
@@ -13,17 +18,24 @@ function risesEvenly(column) {
   return true;
 }
 
+const toThousandths = (value) => Math.floor(value * 1000 + 0.5) | 0;
+const fitsThousandths = (value) => Object.is(toThousandths(value) / 1000, value);
 const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 export function packSeries(values, columns) {
   const count = values.length;
   if (count === 0) return null;
+  const isShort = values.every(fitsThousandths);
   const isEven = count >= SHORTEST_EVEN && columns.every(risesEvenly);
   const columnSize = isEven ? 8 : count * 4;
-  const bytes = Buffer.allocUnsafe(count * 8 + columns.length * columnSize + (isEven ? 1 : 0));
+  let at = 1 + count * (isShort ? 4 : 8);
+  const bytes = Buffer.allocUnsafe(at + columns.length * columnSize);
+  bytes[0] = (isShort ? THOUSANDTHS : 0) | (isEven ? EVEN : 0);
   const view = viewOf(bytes);
-  for (let index = 0; index < count; index += 1) view.setFloat64(index * 8, values[index], true);
-  let at = count * 8;
+  for (let index = 0; index < count; index += 1) {
+    if (isShort) view.setInt32(1 + index * 4, toThousandths(values[index]), true);
+    else view.setFloat64(1 + index * 8, values[index], true);
+  }
   for (const column of columns) {
     if (isEven) {
       view.setUint32(at, column[0], true);
@@ -35,21 +47,27 @@ export function packSeries(values, columns) {
     }
     at += columnSize;
   }
-  if (isEven) bytes[at] = 0;
   return bytes;
 }
 
 /** Gives the values, and then each of the `columnCount` columns. */
 export function unpackSeries(bytes, columnCount) {
-  const isEven = bytes.length % 2 === 1;
+  const isShort = (bytes[0] & THOUSANDTHS) !== 0;
+  const isEven = (bytes[0] & EVEN) !== 0;
+  const valueSize = isShort ? 4 : 8;
   const count = isEven
-    ? (bytes.length - 1) / 8 - columnCount
-    : bytes.length / (8 + 4 * columnCount);
+    ? (bytes.length - 1 - 8 * columnCount) / valueSize
+    : (bytes.length - 1) / (valueSize + 4 * columnCount);
   const view = viewOf(bytes);
   const values = new Array(count);
-  for (let index = 0; index < count; index += 1) values[index] = view.getFloat64(index * 8, true);
+  for (let index = 0; index < count; index += 1) {
+    values[index] = isShort
+      ? view.getInt32(1 + index * 4, true) / 1000
+      : view.getFloat64(1 + index * 8, true);
+  }
   const unpacked = [values];
-  for (let at = count * 8; unpacked.length <= columnCount; at += isEven ? 8 : count * 4) {
+  let at = 1 + count * valueSize;
+  for (; unpacked.length <= columnCount; at += isEven ? 8 : count * 4) {
     const column = new Array(count);
     if (isEven) {
       const [first, step] = [view.getUint32(at, true), view.getInt32(at + 4, true)];

@@ -47,7 +47,7 @@ export class Timeline {
 
   /** The pages that reading `window` will usually need, for `PageStore.preload`. */
   pagesFor({ from, to }) {
-    const first = pageDayOf(from - (this.state.longestInterval ?? 0));
+    const first = pageDayOf(from - (this.state.intervalOverhang ?? 0));
     return { store: this.pages, first, last: pageDayOf(to) };
   }
 
@@ -124,8 +124,8 @@ export class Timeline {
   async #intervals(window) {
     const { from, to } = window;
     const intervals = [];
-    if (this.state.longestInterval === null) return intervals;
-    const [first, last] = [pageDayOf(from - this.state.longestInterval + 1), pageDayOf(to - 1)];
+    if (this.state.intervalOverhang === null) return intervals;
+    const [first, last] = [pageDayOf(from - this.state.intervalOverhang), pageDayOf(to - 1)];
     await this.pages.load(first, last);
     for (let day = first; day <= last; day += 1) {
       const page = this.pages.get(day);
@@ -144,7 +144,7 @@ export class Timeline {
   /** The measures in a window, by start, with those outside it that bear on their shares. */
   async measures(window) {
     let measures = await this.#overlapping(window);
-    if (this.state.longestInterval === null) return measures;
+    if (this.state.intervalOverhang === null) return measures;
     for (let depth = 0, covered = window; depth < OVERLAP_DEPTH; depth += 1) {
       const extent = extentOf([covered, extentOf(measures)]);
       if (!reachesBeyond(extent, covered)) break;

@@ -57,7 +57,7 @@ export async function up(db, types) {
     .addColumn('lastDay', 'integer')
     .addColumn('firstRegisterDay', 'integer')
     .addColumn('lastRegisterDay', 'integer')
-    .addColumn('longestInterval', 'bigint')
+    .addColumn('intervalOverhang', 'bigint')
     .addPrimaryKeyConstraint('meterStates_key', ['meterId'])
     .execute();
   await createIndex(db, 'meterStates', ['orgId']);
