@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { prepared } from '../db/prepared.js';
 import { forbidden, unauthorised } from '../support/errors.js';
 import { hashSecret } from '../support/ids.js';
 import { KEY_PREFIX } from './gatewayKeys.js';
@@ -13,36 +14,30 @@ const ROLES_BY_ACCESS = {
   gateway: ['gateway'],
 };
 
-/** Compiles a query once, since it runs for every request, and gives a function that runs it. */
-function prepared(db, query) {
-  const compiled = query.compile();
-  return async (...parameters) => (await db.executeQuery({ ...compiled, parameters })).rows[0];
-}
+const usersWith = prepared((db) =>
+  db
+    .selectFrom('sessionTokens')
+    .innerJoin('sessions', 'sessions.id', 'sessionId')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['userId', 'sessionId', 'name', 'role', 'orgId', 'tenantId'])
+    .where('accessHash', '=', '')
+    .where('issuedAt', '>', 0)
+    .where('disabled', '=', sql.lit(0)),
+);
 
-// Nothing is cached, so that signing out, or disabling a user from another process, holds at once.
-function actorFinder({ db, now }) {
-  const findUser = prepared(
-    db,
-    db
-      .selectFrom('sessionTokens')
-      .innerJoin('sessions', 'sessions.id', 'sessionId')
-      .innerJoin('users', 'users.id', 'userId')
-      .select(['userId', 'sessionId', 'name', 'role', 'orgId', 'tenantId'])
-      .where('accessHash', '=', '')
-      .where('issuedAt', '>', 0)
-      .where('disabled', '=', sql.lit(0)),
-  );
-  const findGateway = prepared(
-    db,
-    db
-      .selectFrom('gatewayKeys')
-      .select([sql.lit('gateway').as('role'), 'orgId', 'siteId'])
-      .where('hash', '=', ''),
-  );
-  return (token) =>
-    token.startsWith(KEY_PREFIX)
-      ? findGateway(hashSecret(token))
-      : findUser(hashSecret(token), now() - ACCESS_LIFETIME);
+const gatewaysWith = prepared((db) =>
+  db
+    .selectFrom('gatewayKeys')
+    .select([sql.lit('gateway').as('role'), 'orgId', 'siteId'])
+    .where('hash', '=', ''),
+);
+
+// No answer is cached, so that signing out, or disabling a user from another process, holds at once.
+async function findActor({ db, now }, token) {
+  const [actor] = token.startsWith(KEY_PREFIX)
+    ? await gatewaysWith(db, [hashSecret(token)])
+    : await usersWith(db, [hashSecret(token), now() - ACCESS_LIFETIME]);
+  return actor;
 }
 
 function refusalOf({ role }, access) {
@@ -54,13 +49,12 @@ function refusalOf({ role }, access) {
 
 /** Sets `request.actor`, or refuses before the body is read. A route that says nothing needs a session. */
 export function guardRoutes(app, platform) {
-  const findActor = actorFinder(platform);
   app.decorateRequest('actor', null);
   app.addHook('onRequest', async (request, reply) => {
     const { access = 'session' } = request.routeOptions.config;
     if (access === 'public') return;
     const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization) ?? [];
-    const actor = token && (await findActor(token));
+    const actor = token && (await findActor(platform, token));
     if (!actor) {
       reply.header('www-authenticate', 'Bearer');
       throw access === 'gateway'

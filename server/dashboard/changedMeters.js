@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { prepared } from '../db/prepared.js';
 
 // Reading a column costs more than finding its row, so only what the live figures use is read.
 const STATE = [
@@ -16,11 +17,7 @@ const STATE = [
 
 export const slotsKey = (day) => `slots${day}`;
 
-/**
- * Gives a function from a site's `readingsRevision` to the meters written since it had that value.
- * Each comes as its state, with its stored slots for each of `days` under `slotsKey(day)`.
- */
-export function changedMetersQuery(db, siteId, days) {
+const writtenSince = prepared((db, ...days) => {
   const slotsOn = (day) =>
     db
       .selectFrom('meterDays')
@@ -28,12 +25,16 @@ export function changedMetersQuery(db, siteId, days) {
       .where('meterDays.meterId', '=', sql.ref('meterStates.meterId'))
       .where('day', '=', sql.lit(day))
       .as(slotsKey(day));
-  const query = db
+  return db
     .selectFrom('meterStates')
     .select([...STATE, ...days.map(slotsOn)])
-    .where('siteId', '=', siteId)
-    .where('revision', '>', 0)
-    .compile();
-  return async (revision) =>
-    (await db.executeQuery({ ...query, parameters: [siteId, revision] })).rows;
-}
+    .where('siteId', '=', '')
+    .where('revision', '>', 0);
+});
+
+/**
+ * Gives a function from a site's `readingsRevision` to the meters written since it had that value.
+ * Each comes as its state, with its stored slots for each of `days` under `slotsKey(day)`.
+ */
+export const changedMetersQuery = (db, siteId, days) => (revision) =>
+  writtenSince(db, [siteId, revision], ...days);

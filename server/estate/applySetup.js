@@ -1,4 +1,5 @@
 import { withLock } from '../db/transactions.js';
+import { lockSites } from '../metering/meteringWrites.js';
 import { loadStates } from '../metering/meterStates.js';
 import { changeEstate } from './changeEstate.js';
 import { loadEstate } from './loadEstate.js';
@@ -16,6 +17,8 @@ async function mergeEstate(trx, orgId, setup, plans) {
   checkEach(setup.sites, ['sites'], (site) => mergeSite(draft, site));
   checkEach(setup.tenants, ['tenants'], (tenant) => mergeTenant(draft, tenant));
   checkEach(setup.tariffs, ['tariffs'], (tariff) => mergeTariff(draft, tariff));
+  // A meter's first readings must not land between this look and a change of its site or unit.
+  await lockSites(trx, [...draft.meters.values()]);
   const withReadings = new Set((await loadStates(trx, { orgId })).keys());
   mergeMeters(draft, setup.meters, withReadings);
   const savePlans = mergePlans(draft, setup.sites, plans);

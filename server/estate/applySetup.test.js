@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { loadDayTotals } from '../metering/meterDays.js';
 import { storeReadings } from '../metering/storeReadings.js';
 import { dateOfDay } from '../support/calendar.js';
@@ -295,4 +296,18 @@ test("correcting a site's zone moves its days, and its stays keep their dates", 
   await applySetup(platform, document);
   assert.deepEqual(await days(), { '2024-08-02': 3 });
   assert.deepEqual(await stays(), [['2020-01-01', null]]);
+});
+
+test('a meter cannot change its unit while its first readings are being stored', async (t) => {
+  const { platform, meter, apply } = await harbourOn(t);
+  await apply({ meters: [{ serial: 'NEW', ...place }] });
+  const reading = { meter: await meter('NEW'), at: Date.parse('2024-08-01'), register: 5 };
+  let refused;
+  const alongside = () => {
+    refused = assert.rejects(apply({ meters: [{ serial: 'NEW', unit: 'Wh' }] }), /must stay "kWh"/);
+    return sleep(300);
+  };
+  await storeReadings(platform, [reading], { alongside });
+  await refused;
+  assert.equal((await meter('NEW')).unit, 'kWh');
 });

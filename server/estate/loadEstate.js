@@ -1,3 +1,4 @@
+import { prepared } from '../db/prepared.js';
 import { calendarOf } from '../support/calendar.js';
 import { indexBy } from '../support/collections.js';
 import { notFound } from '../support/errors.js';
@@ -78,12 +79,12 @@ const TABLES = [
   'stays',
 ];
 
+const revisionOf = prepared((db) =>
+  db.selectFrom('organisations').select('revision').where('id', '=', ''),
+);
+
 export async function estateRevision(db, orgId) {
-  const row = await db
-    .selectFrom('organisations')
-    .select('revision')
-    .where('id', '=', orgId)
-    .executeTakeFirst();
+  const [row] = await revisionOf(db, [orgId]);
   if (!row) throw notFound('Organisation');
   return row.revision;
 }

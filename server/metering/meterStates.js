@@ -1,5 +1,6 @@
 import { isOffline } from '#rules/presence';
 import { convertUnit, unitFamily } from '#rules/units';
+import { blanks, prepared } from '../db/prepared.js';
 import { chunksOf } from '../support/collections.js';
 import { MICRO } from './amounts.js';
 
@@ -30,19 +31,25 @@ export const blankState = (meter) => ({
   intervalOverhang: null,
 });
 
+const statesOf = prepared((db, column, count) =>
+  db
+    .selectFrom('meterStates')
+    .selectAll()
+    .where('revision', '>', 0)
+    .where(column, 'in', blanks(count)),
+);
+
 /**
  * The latest of each meter that has readings, by meter id: of an organisation, a site or a list.
  * `afterRevision` leaves out those not written since a site's `readingsRevision` had that value.
  */
-export async function loadStates(db, { orgId, siteId, meterIds, afterRevision }) {
-  let all = db.selectFrom('meterStates').selectAll();
-  if (afterRevision != null) all = all.where('revision', '>', afterRevision);
-  const queries = meterIds
-    ? [...chunksOf(meterIds, 500)].map((ids) => all.where('meterId', 'in', ids))
-    : [siteId ? all.where('siteId', '=', siteId) : all.where('orgId', '=', orgId)];
+export async function loadStates(db, { orgId, siteId, meterIds, afterRevision = 0 }) {
+  const column = meterIds ? 'meterId' : siteId ? 'siteId' : 'orgId';
   const states = new Map();
-  for (const query of queries) {
-    for (const state of await query.execute()) states.set(state.meterId, state);
+  for (const ids of chunksOf(meterIds ?? [siteId ?? orgId], 500)) {
+    for (const state of await statesOf(db, [afterRevision, ...ids], column, ids.length)) {
+      states.set(state.meterId, state);
+    }
   }
   return states;
 }

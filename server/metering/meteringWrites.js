@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import { insertRows } from '../db/bulk.js';
+import { prepared } from '../db/prepared.js';
 import { recordEvents } from '../events/recordEvents.js';
 import { periodOfDay, shiftPeriod } from '../support/calendar.js';
 import { deleteDays } from './meterDays.js';
@@ -15,16 +17,19 @@ export const wholeDays = ({ calendar }, { from, to }) => ({
   to: calendar.startOfDay(calendar.dayOf(to - 1) + 1),
 });
 
+const raiseRevision = prepared((db) =>
+  db
+    .updateTable('sites')
+    .set({ readingsRevision: sql`"readingsRevision" + 1` })
+    .where('id', '=', '')
+    .returning('readingsRevision'),
+);
+
 /** Takes the sites' write locks, always in the same order, and gives their new revisions. */
 export async function lockSites(trx, meters) {
   const revisions = new Map();
   for (const siteId of [...new Set(meters.map((meter) => meter.siteId))].sort()) {
-    const { readingsRevision } = await trx
-      .updateTable('sites')
-      .set((site) => ({ readingsRevision: site('readingsRevision', '+', 1) }))
-      .where('id', '=', siteId)
-      .returning('readingsRevision')
-      .executeTakeFirstOrThrow();
+    const [{ readingsRevision }] = await raiseRevision(trx, [siteId]);
     revisions.set(siteId, readingsRevision);
   }
   return revisions;
@@ -55,7 +60,6 @@ export class MeteringWrites {
   async add(timeline, span) {
     const { meter, state, pages } = timeline;
     state.revision = this.#revisions.get(meter.siteId);
-    state.siteId = meter.siteId;
     if (span) await this.#derive(timeline, span);
     for (const page of pages.changedPages()) this.#rows.pages.push(page.toRow());
     this.#rows.states.push(state);
@@ -127,7 +131,10 @@ export class MeteringWrites {
     await insertRows(trx, 'readingPages', pages, { replaceOn: ['day', 'meterId'] });
     await insertRows(trx, 'meterDays', days, { replaceOn: ['day', 'meterId'] });
     await insertRows(trx, 'meterMonths', months, { replaceOn: ['orgId', 'period', 'meterId'] });
-    await insertRows(trx, 'meterStates', states, { replaceOn: ['meterId'] });
+    await insertRows(trx, 'meterStates', states, {
+      replaceOn: ['meterId'],
+      fixed: ['orgId', 'siteId'],
+    });
     await recordEvents(trx, events);
   }
 }

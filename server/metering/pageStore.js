@@ -1,14 +1,22 @@
+import { blanks, prepared } from '../db/prepared.js';
 import { groupBy } from '../support/collections.js';
 import { dayLists } from './dayRanges.js';
 import { Page } from './page.js';
 
 const DAYS_PER_SEARCH = 16;
 
+const pagesOn = prepared((db, meterCount, dayCount) =>
+  db
+    .selectFrom('readingPages')
+    .selectAll()
+    .where('meterId', 'in', blanks(meterCount))
+    .where('day', 'in', blanks(dayCount)),
+);
+
 async function selectPages(db, meterIds, firstDay, lastDay) {
-  const ofMeters = db.selectFrom('readingPages').selectAll().where('meterId', 'in', meterIds);
   const rows = [];
   for (const days of dayLists(firstDay, lastDay + 1)) {
-    rows.push(await ofMeters.where('day', 'in', days).execute());
+    rows.push(await pagesOn(db, [...meterIds, ...days], meterIds.length, days.length));
   }
   return rows.flat();
 }

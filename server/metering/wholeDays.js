@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { isSqlite } from '../db/bulk.js';
+import { isSqlite } from '../db/prepared.js';
 import { dayLists } from './dayRanges.js';
 import { loadDays } from './meterDays.js';
 import { dayFromSlots, unpackSlots } from './slots.js';
