@@ -21,9 +21,11 @@ export function leaveJsonUnparsed(scope) {
   scope.addContentTypeParser('application/json', { parseAs: 'buffer' }, async (_, bytes) => bytes);
 }
 
+// One pool for every scope of routes, since each new Ajv first compiles JSON Schema's own schema.
+const build = AjvCompiler();
+
 /** A query is all text and is coerced. A body is not, or a null read would be stored as 0. */
 export function buildValidator(schemas, options) {
-  const build = AjvCompiler();
   const coercing = build(schemas, options);
   const strict = build(schemas, { ...options, customOptions: { coerceTypes: false } });
   return (route) => (route.httpPart === 'body' ? strict : coercing)(route);
