@@ -34,6 +34,8 @@ export function postgresDialect(connectionString, queryTimeoutMs = 30_000) {
     // Notices a database that has gone without closing its connections.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
+    // A command that has failed should not linger until its connections time out.
+    allowExitOnIdle: true,
   });
   // A dropped connection fails the query that uses it; unheard, it would also end the process.
   pool.on('error', () => {});
