@@ -47,18 +47,15 @@ function take(arrival, sent, instant, now) {
   return reason;
 }
 
-/** Gives what is wrong with each of the block's readings that was not taken. */
-function takeBlock(arrival, sent, first, now) {
+function takeBlock(arrival, sent, first, { now, index, rejected }) {
   const { start, minutes } = sent;
   const name = sent.values == null ? 'registers' : 'values';
-  const reasons = [];
   sent[name].forEach((item, position) => {
     if (item === null) return;
     const one = name === 'values' ? { start, minutes, value: item } : { register: item };
     const reason = take(arrival, one, first + position * minutes * MINUTE, now);
-    if (reason) reasons.push(`${name}[${position}]: ${reason}`);
+    if (reason) rejected.push({ index, reason: `${name}[${position}]: ${reason}` });
   });
-  return reasons;
 }
 
 /** Sorts what a site's gateway sent into good `arrivals`, and the `rejected` with their reasons. */
@@ -78,10 +75,8 @@ export function sortOut(sentReadings, { metersBySerial, site, now }) {
       problemWithSender(sent, arrival?.meter, site) ?? (isBlock ? problemWithBlock(sent) : null);
     if (!reason) {
       const instant = instantOf(sent.start ?? sent.at);
-      if (!isBlock) reason = take(arrival, sent, instant, now);
-      else
-        for (const each of takeBlock(arrival, sent, instant, now))
-          rejected.push({ index, reason: each });
+      if (isBlock) takeBlock(arrival, sent, instant, { now, index, rejected });
+      else reason = take(arrival, sent, instant, now);
     }
     if (reason) rejected.push({ index, reason });
   }
