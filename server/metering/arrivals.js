@@ -27,13 +27,20 @@ class Arrival {
     return this.times[this.times.length - 1];
   }
 
-  add({ at, register, power, start, duration, value }) {
-    const time = at ?? start;
+  addRead(at, register, power) {
+    this.#add(at, NaN, register ?? NaN, power ?? NaN);
+  }
+
+  addInterval(start, duration, value) {
+    this.#add(start, duration, value, NaN);
+  }
+
+  #add(time, duration, amount, power) {
     if (this.times.length > 0 && time < this.to) this.#isInOrder = false;
     this.times.push(time);
-    this.durations.push(duration ?? NaN);
-    this.amounts.push((duration == null ? register : value) ?? NaN);
-    this.powers.push(power ?? NaN);
+    this.durations.push(duration);
+    this.amounts.push(amount);
+    this.powers.push(power);
   }
 
   /** Readings of one instant keep their order, so that the last of them stands. */
@@ -46,7 +53,7 @@ class Arrival {
   }
 }
 
-/** Gathers readings by meter: `{meter, at, register, power}` or `{meter, start, duration, value}`. */
+/** Gathers readings by meter. */
 export class Arrivals {
   #byMeterId = new Map();
 

@@ -7,11 +7,14 @@ export const LONGEST_INTERVAL = 31 * DAY + HOUR;
 const LARGEST = 1e12;
 export const MOST_READINGS = 100_000;
 
-function problemWithNumber(name, value, { signed = false } = {}) {
+function problemWithNumber(name, value) {
   if (!Number.isFinite(value)) return `${name} is not a finite number`;
-  if (Math.abs(value) > LARGEST) return `${name} is larger than 10^12`;
-  return value < 0 && !signed ? `${name} is negative; export is a meter of its own` : null;
+  return Math.abs(value) > LARGEST ? `${name} is larger than 10^12` : null;
 }
+
+const problemWithAmount = (name, value) =>
+  problemWithNumber(name, value) ??
+  (value < 0 ? `${name} is negative; export is a meter of its own` : null);
 
 function problemWithTime(instant, now) {
   if (!Number.isInteger(instant)) return 'the time is not an ISO 8601 time with an offset';
@@ -19,23 +22,22 @@ function problemWithTime(instant, now) {
   return instant > now + MOST_AHEAD ? 'the time is more than 15 minutes in the future' : null;
 }
 
-function problemWithInterval({ duration, value }) {
-  if (!Number.isInteger(duration) || duration < MINUTE || duration > LONGEST_INTERVAL) {
-    return 'the interval is not between 1 minute and 31 days long';
-  }
-  return problemWithNumber('value', value);
-}
+const problemWithDuration = (duration) =>
+  Number.isInteger(duration) && duration >= MINUTE && duration <= LONGEST_INTERVAL
+    ? null
+    : 'the interval is not between 1 minute and 31 days long';
 
-function problemWithRead({ register, power }) {
-  if (register == null && power == null) return 'it has neither a register nor a power';
-  return (
-    (register == null ? null : problemWithNumber('register', register)) ??
-    (power == null ? null : problemWithNumber('power', power, { signed: true }))
-  );
-}
+export const problemWithInterval = (start, duration, value, now) =>
+  problemWithTime(start, now) ?? problemWithDuration(duration) ?? problemWithAmount('value', value);
+
+export const problemWithRead = (at, register, power, now) =>
+  problemWithTime(at, now) ??
+  ((register ?? power) == null ? 'it has neither a register nor a power' : null) ??
+  (register == null ? null : problemWithAmount('register', register)) ??
+  (power == null ? null : problemWithNumber('power', power));
 
 /** Why a reading cannot be stored, or null. */
-export const problemWith = (reading, now) =>
-  reading.start == null
-    ? (problemWithTime(reading.at, now) ?? problemWithRead(reading))
-    : (problemWithTime(reading.start, now) ?? problemWithInterval(reading));
+export const problemWith = ({ at, register, power, start, duration, value }, now) =>
+  start == null
+    ? problemWithRead(at, register, power, now)
+    : problemWithInterval(start, duration, value, now);

@@ -1,14 +1,12 @@
-import { invalid, Refusal } from '../support/errors.js';
+import { invalid } from '../support/errors.js';
 import { parseJson } from '../support/parseJson.js';
-import { MOST_READINGS } from './checkReading.js';
-import { countOf, sortOut } from './sentReadings.js';
+import { sortOut } from './sentReadings.js';
 import { storeArrivals } from './storeReadings.js';
 
 function readingsIn(body) {
   const readings = parseJson(body)?.readings;
   if (!Array.isArray(readings)) throw invalid('Send JSON with a list named "readings".');
-  if (readings.reduce((count, sent) => count + countOf(sent), 0) <= MOST_READINGS) return readings;
-  throw new Refusal(413, 'too_large', `Send at most ${MOST_READINGS} readings a call.`);
+  return readings;
 }
 
 /** Stores a gateway's good readings, and says what is wrong with each of the others. */

@@ -36,22 +36,24 @@ export function receive({ pages, state }, { times, durations, amounts, powers },
   let page = null;
   for (let index = 0; index < times.length; index += 1) {
     const at = times[index];
-    if (page?.day !== pageDayOf(at)) page = pages.open(pageDayOf(at));
+    if (page === null || at >= page.start + DAY) page = pages.open(pageDayOf(at));
+    // Times and durations go in as integers, like unpacked ones: mixed arrays are slower.
+    const time = (at - page.start) | 0;
     const duration = durations[index];
     const amount = amounts[index];
     const power = powers[index];
     const isInterval = !Number.isNaN(duration);
     let changed = false;
-    if (isInterval && page.intervals.put(at - page.start, amount, duration)) {
+    if (isInterval && page.intervals.put(time, amount, duration >>> 0)) {
       changed = true;
       widen(intervals, at, at + duration);
-      overhang = Math.max(overhang, at + duration - page.start - DAY);
+      overhang = Math.max(overhang, time + duration - DAY);
     }
-    if (!isInterval && !Number.isNaN(amount) && page.registers.put(at - page.start, amount)) {
+    if (!isInterval && !Number.isNaN(amount) && page.registers.put(time, amount)) {
       changed = true;
       widen(registers, at, at);
     }
-    if (!Number.isNaN(power) && page.powers.put(at - page.start, power)) {
+    if (!Number.isNaN(power) && page.powers.put(time, power)) {
       changed = true;
       if (at >= (state.powerAt ?? at)) [state.power, state.powerAt] = [power, at];
     }
@@ -75,9 +77,7 @@ export function receive({ pages, state }, { times, durations, amounts, powers },
     state.intervalOverhang = overhang;
     // Rounding carries forward, so the later intervals of a page may move by a millionth.
     for (const { start, intervals: series } of pages.changedPages()) {
-      series.times.forEach((time, index) => {
-        widen(intervals, intervals.from, start + time + series.durations[index]);
-      });
+      widen(intervals, intervals.from, start + series.latestEnd);
     }
   }
   if (registers.from <= registers.to) {

@@ -1,25 +1,14 @@
 import { MINUTE } from '../support/calendar.js';
+import { Refusal } from '../support/errors.js';
 import { Arrivals } from './arrivals.js';
-import { problemWith } from './checkReading.js';
+import { MOST_READINGS, problemWithInterval, problemWithRead } from './checkReading.js';
 import { rememberingParser } from './parseInstant.js';
-
-// A class, because literals whose numbers are now whole and now not can run ten times slower.
-class Reading {
-  constructor({ register, power, start, minutes, value }, instant) {
-    const isInterval = start != null;
-    this.at = isInterval ? null : instant;
-    this.register = register;
-    this.power = power;
-    this.start = isInterval ? instant : null;
-    this.duration = isInterval && typeof minutes === 'number' ? minutes * MINUTE : null;
-    this.value = value;
-  }
-}
 
 /** The list of a block: a meter's readings at even steps, which share one serial and first time. */
 const listOf = (sent) => sent?.values ?? sent?.registers;
 
-export const countOf = (sent) => (Array.isArray(listOf(sent)) ? listOf(sent).length || 1 : 1);
+const tooMany = () =>
+  new Refusal(413, 'too_large', `Send at most ${MOST_READINGS} readings a call.`);
 
 function problemWithSender(sent, meter, site) {
   if (typeof sent?.serial !== 'string') return 'it has no serial';
@@ -40,20 +29,34 @@ function problemWithBlock(sent) {
     : 'a list needs minutes, a whole number above 0';
 }
 
-function take(arrival, sent, instant, now) {
-  const reading = new Reading(sent, instant);
-  const reason = problemWith(reading, now);
-  if (!reason) arrival.add(reading);
+function takeInterval(arrival, start, minutes, value, now) {
+  const duration = typeof minutes === 'number' ? minutes * MINUTE : NaN;
+  const reason = problemWithInterval(start, duration, value, now);
+  if (!reason) arrival.addInterval(start, duration, value);
   return reason;
 }
 
+function takeRead(arrival, at, register, power, now) {
+  const reason = problemWithRead(at, register, power, now);
+  if (!reason) arrival.addRead(at, register, power);
+  return reason;
+}
+
+const take = (arrival, sent, instant, now) =>
+  sent.start == null
+    ? takeRead(arrival, instant, sent.register, sent.power, now)
+    : takeInterval(arrival, instant, sent.minutes, sent.value, now);
+
 function takeBlock(arrival, sent, first, { now, index, rejected }) {
-  const { start, minutes } = sent;
+  const { minutes } = sent;
   const name = sent.values == null ? 'registers' : 'values';
   sent[name].forEach((item, position) => {
     if (item === null) return;
-    const one = name === 'values' ? { start, minutes, value: item } : { register: item };
-    const reason = take(arrival, one, first + position * minutes * MINUTE, now);
+    const instant = first + position * minutes * MINUTE;
+    const reason =
+      name === 'values'
+        ? takeInterval(arrival, instant, minutes, item, now)
+        : takeRead(arrival, instant, item, null, now);
     if (reason) rejected.push({ index, reason: `${name}[${position}]: ${reason}` });
   });
 }
@@ -64,6 +67,7 @@ export function sortOut(sentReadings, { metersBySerial, site, now }) {
   const arrivals = new Arrivals();
   const bySerial = new Map();
   const rejected = [];
+  let count = 0;
   for (let index = 0; index < sentReadings.length; index += 1) {
     const sent = sentReadings[index];
     let arrival = bySerial.get(sent?.serial);
@@ -71,6 +75,8 @@ export function sortOut(sentReadings, { metersBySerial, site, now }) {
       bySerial.set(sent.serial, (arrival = arrivals.of(metersBySerial.get(sent.serial))));
     }
     const isBlock = listOf(sent) != null;
+    count += (isBlock && Array.isArray(listOf(sent)) && listOf(sent).length) || 1;
+    if (count > MOST_READINGS) throw tooMany();
     let reason =
       problemWithSender(sent, arrival?.meter, site) ?? (isBlock ? problemWithBlock(sent) : null);
     if (!reason) {

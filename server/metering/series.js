@@ -16,6 +16,16 @@ export class Series {
     return this.times.length;
   }
 
+  /** Of intervals, in milliseconds from the start of the day. */
+  get latestEnd() {
+    const { times, durations } = this;
+    let end = -Infinity;
+    for (let index = 0; index < times.length; index += 1) {
+      if (times[index] + durations[index] > end) end = times[index] + durations[index];
+    }
+    return end;
+  }
+
   toBytes() {
     return packSeries(this.values, this.durations ? [this.times, this.durations] : [this.times]);
   }

@@ -4,9 +4,9 @@ import { DAY, HOUR } from '../support/calendar.js';
 import { groupBy } from '../support/collections.js';
 import { Arrivals } from './arrivals.js';
 import { lockSites, MeteringWrites, wholeDays } from './meteringWrites.js';
-import { blankState, loadStates } from './meterStates.js';
 import { PageStore } from './pageStore.js';
 import { receive } from './receive.js';
+import { StateCache } from './stateCache.js';
 import { extentOf, Timeline } from './timeline.js';
 
 // Bounds the memory held, and the time for which other work waits.
@@ -27,11 +27,9 @@ function* roundsOf(arrivals) {
   if (round.length > 0) yield round;
 }
 
-async function storeRound(trx, writes, arrivals, context) {
-  const states = await loadStates(trx, { meterIds: arrivals.map(({ meter }) => meter.id) });
-  const timelines = arrivals.map(
-    ({ meter }) => new Timeline(trx, meter, states.get(meter.id) ?? blankState(meter)),
-  );
+async function storeRound({ trx, cache, writes }, arrivals, context) {
+  const states = await cache.statesOf(arrivals.map(({ meter }) => meter));
+  const timelines = arrivals.map(({ meter }, index) => new Timeline(trx, meter, states[index]));
   await PageStore.preload(
     trx,
     arrivals.map(({ meter, from, to }, index) =>
@@ -68,25 +66,33 @@ export async function storeArrivals(platform, gathered, { live, trx: callers, al
   const arrivals = gathered.ofEachMeter();
   const count = arrivals.reduce((sum, arrival) => sum + arrival.count, 0);
   if (count === 0) return { accepted: 0, duplicates: 0 };
-  return inTransaction(callers ?? platform.db, async (trx) => {
+  let cache;
+  const counts = await inTransaction(callers ?? platform.db, async (trx) => {
     const meters = arrivals.map(({ meter }) => meter);
     const revisions = await lockSites(trx, meters);
     if (!callers) await refreshMeters(platform, trx, arrivals);
+    cache = new StateCache(trx, revisions);
     const context = { now: platform.now(), live };
     const writes = new MeteringWrites(trx, revisions, context.now - PAST_AFTER);
     let accepted = 0;
-    for (const round of roundsOf(arrivals)) {
-      accepted += await storeRound(trx, writes, round, context);
-      await letOthersRun();
+    for (const [index, round] of [...roundsOf(arrivals)].entries()) {
+      if (index > 0) await letOthersRun();
+      accepted += await storeRound({ trx, cache, writes }, round, context);
     }
     if (accepted > 0) await alongside?.(trx);
     return { accepted, duplicates: count - accepted };
   });
+  // A caller's transaction may yet be rolled back.
+  if (!callers) cache.keep();
+  return counts;
 }
 
-/** The same for a list of readings. */
+/** The same for a list of `{meter, at, register, power}` and `{meter, start, duration, value}`. */
 export function storeReadings(platform, readings, options) {
   const gathered = new Arrivals();
-  for (const reading of readings) gathered.of(reading.meter).add(reading);
+  for (const { meter, at, register, power, start, duration, value } of readings) {
+    if (start == null) gathered.of(meter).addRead(at, register, power);
+    else gathered.of(meter).addInterval(start, duration, value);
+  }
   return storeArrivals(platform, gathered, options);
 }
