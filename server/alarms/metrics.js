@@ -38,7 +38,7 @@ function withGaps(samples, now) {
 }
 
 function ratesOf(meter, measures) {
-  return measures.map((measure, index) => {
+  return measures.toArray().map((measure, index) => {
     const rate = rateAtEndOf(measures, index);
     const value = kwOf(meter, isEnergy(meter) ? convertUnit(rate, meter.unit, 'kWh') : rate);
     // Across a gap only the mean is known, not that the load was there throughout.
@@ -77,7 +77,7 @@ const consumption = {
     const start = Math.max(from, calendar.startOfDay(calendar.dayOf(view.now)));
     let micro = view.usedToday(meter) ?? 0;
     const changes = [];
-    const measures = await measuresOf(meter, view, start);
+    const measures = (await measuresOf(meter, view, start)).toArray();
     for (const measure of measures.filter(({ to }) => to > start).sort((a, b) => b.to - a.to)) {
       changes.push({ at: Math.min(measure.to, view.now), value: quantity(meter, micro) });
       micro -= measure.amount - amountBefore(measure, start);

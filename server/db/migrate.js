@@ -6,6 +6,7 @@ import * as metering from './migrations/003-metering.js';
 import * as billing from './migrations/004-billing.js';
 import * as alarms from './migrations/005-alarms.js';
 import * as notices from './migrations/006-notices.js';
+import * as shortSlots from './migrations/007-short-slots.js';
 
 const MIGRATIONS = {
   '001-estate': estate,
@@ -14,6 +15,7 @@ const MIGRATIONS = {
   '004-billing': billing,
   '005-alarms': alarms,
   '006-notices': notices,
+  '007-short-slots': shortSlots,
 };
 
 async function appliedNames(db) {

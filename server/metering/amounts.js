@@ -9,10 +9,13 @@ export const toMicro = (value) => Math.round(value * MICRO);
 export const quantityOf = (meter, micro) => new Big(micro).times(meter.multiplier).times('1e-6');
 
 /**
- * The part of a measure's amount that falls before `instant`, at an even rate. Differences of this
+ * The part of an amount that falls before `instant`, at an even rate. Differences of this
  * add up to the whole amount, however it is cut.
  */
-export function amountBefore({ from, to, amount }, instant) {
+export function partBefore(instant, from, to, amount) {
   if (instant >= to) return amount;
   return instant <= from ? 0 : Math.round(amount * ((instant - from) / (to - from)));
 }
+
+export const amountBefore = ({ from, to, amount }, instant) =>
+  partBefore(instant, from, to, amount);

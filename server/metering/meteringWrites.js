@@ -4,9 +4,8 @@ import { prepared } from '../db/prepared.js';
 import { recordEvents } from '../events/recordEvents.js';
 import { periodOfDay, shiftPeriod } from '../support/calendar.js';
 import { deleteDays } from './meterDays.js';
-import { hasOverlap, OVERLAP_DEPTH } from './overlaps.js';
+import { OVERLAP_DEPTH } from './overlaps.js';
 import { rateAtEndOf } from './rates.js';
-import { packSlots } from './slots.js';
 import { spreadOverDays } from './spreadOverDays.js';
 import { extentOf, reachesBeyond } from './timeline.js';
 
@@ -36,10 +35,10 @@ export async function lockSites(trx, meters) {
 }
 
 function noteLatestRate(state, measures) {
-  const last = measures.at(-1);
-  if (!last || last.to < state.rateAt) return;
-  state.rate = rateAtEndOf(measures, measures.length - 1);
-  state.rateAt = last.to;
+  const last = measures.length - 1;
+  if (last < 0 || measures.to(last) < state.rateAt) return;
+  state.rate = rateAtEndOf(measures, last);
+  state.rateAt = measures.to(last);
 }
 
 /** Derives use from changed timelines, and writes it all in a few statements. */
@@ -72,8 +71,10 @@ export class MeteringWrites {
     let measures = await timeline.measures(window);
     // A long measure that overlaps the change is shared out afresh along its whole length.
     let reach = span;
-    for (let depth = 0; depth < OVERLAP_DEPTH && hasOverlap(measures); depth += 1) {
-      reach = extentOf(measures.filter(({ from, to }) => to > reach.from && from < reach.to));
+    for (let depth = 0; depth < OVERLAP_DEPTH && measures.hasOverlap; depth += 1) {
+      reach = extentOf(
+        measures.toArray().filter(({ from, to }) => to > reach.from && from < reach.to),
+      );
     }
     if (reachesBeyond(reach, window)) {
       window = wholeDays(meter.site, extentOf([reach, window]));
@@ -98,12 +99,7 @@ export class MeteringWrites {
     if (days.some((row) => row.knownSlots === 0)) {
       await deleteDays(this.#trx, meterId, days[0].day, days.at(-1).day + 1);
     }
-    for (const row of days) {
-      if (row.knownSlots === 0) continue;
-      const { day, total, flags, knownSlots, opening, closing } = row;
-      const slots = packSlots(row);
-      this.#rows.days.push({ meterId, day, total, flags, knownSlots, opening, closing, slots });
-    }
+    for (const row of days) if (row.knownSlots > 0) this.#rows.days.push(row);
   }
 
   // A late read can show that what looked like a reset was not one.
@@ -116,8 +112,8 @@ export class MeteringWrites {
         .where((event) => event.between('at', window.from + 1, window.to))
         .execute();
     }
-    for (const { reset, to: at, opening, closing } of measures) {
-      if (!reset || at <= window.from || at > window.to) continue;
+    for (const { to: at, opening, closing } of measures.resets) {
+      if (at <= window.from || at > window.to) continue;
       const message = `${meter.name}: the register was reset from ${opening} to ${closing} ${meter.unit}.`;
       this.#rows.events.push({ meter, type: 'reset', message, at });
       state.lastResetAt = Math.max(state.lastResetAt, at);

@@ -1,6 +1,7 @@
 import { amountBefore } from './amounts.js';
+import { MeasureList } from './measureList.js';
 
-export const isRegisterStep = (measure) => measure.closing !== null;
+const isRegisterStep = (measure) => measure.closing !== null;
 
 function isFiner(a, b) {
   if (isRegisterStep(a) !== isRegisterStep(b)) return isRegisterStep(b);
@@ -41,25 +42,19 @@ function spreadRemainder({ measure, stretches, measuredByOthers }) {
 
 export const byStart = (a, b) => a.from - b.from;
 
-export function hasOverlap(measures) {
-  for (let index = 1; index < measures.length; index += 1) {
-    if (measures[index].from < measures[index - 1].to) return true;
-  }
-  return false;
-}
-
 const settle = (measures) => divide(measures.sort(byStart)).flatMap(spreadRemainder);
 
 /** How many overlaps away a measure can change another's share: see the two rounds below. */
 export const OVERLAP_DEPTH = 2;
 
 /**
- * Measures, sorted by start, cut so that no time counts twice. The finest measure of any moment
+ * A `MeasureList` cut so that no time counts twice. The finest measure of any moment
  * stands, and a coarser one spreads what is left of it over the rest. Intervals are settled among
  * themselves first; a register then fills what they leave.
  */
-export function withoutOverlaps(measures) {
-  if (!hasOverlap(measures)) return measures;
+export function withoutOverlaps(list) {
+  if (!list.hasOverlap) return list;
+  const measures = list.toArray();
   const intervals = settle(measures.filter((measure) => !isRegisterStep(measure)));
-  return settle([...intervals, ...measures.filter(isRegisterStep)]);
+  return MeasureList.of(settle([...intervals, ...measures.filter(isRegisterStep)]).sort(byStart));
 }

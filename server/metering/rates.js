@@ -6,11 +6,13 @@ const RATE_OVER = 5 * MINUTE;
 
 /** The meter's unit an hour, before its multiplier, as the measure at `index` ends. */
 export function rateAtEndOf(measures, index) {
-  const { to } = measures[index];
-  let { from, amount } = measures[index];
-  for (let back = index - 1; to - from < RATE_OVER && measures[back]?.to === from; back -= 1) {
-    from = measures[back].from;
-    amount += measures[back].amount;
+  const to = measures.to(index);
+  let from = measures.from(index);
+  let amount = measures.amount(index);
+  for (let back = index - 1; back >= 0; back -= 1) {
+    if (to - from >= RATE_OVER || measures.to(back) !== from) break;
+    from = measures.from(back);
+    amount += measures.amount(back);
   }
   return amount / MICRO / ((to - from) / HOUR);
 }

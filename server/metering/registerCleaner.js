@@ -1,11 +1,12 @@
-import { DAY, MINUTE } from '../support/calendar.js';
+import { DAY, MINUTE, SLOT } from '../support/calendar.js';
 import { toMicro } from './amounts.js';
-import { Measure } from './measure.js';
+import { flagsOf, MeasureList } from './measureList.js';
 
 const CLIMBS_TO_CONFIRM = 2;
 const NEVER_A_GAP = 20 * MINUTE;
 const GAP_IN_USUAL_STEPS = 1.5;
 const STEPS_TO_SHOW_PACE = 3;
+const USUAL_STEP_COUNT = (2 * DAY) / SLOT;
 
 // An unknown number is NaN here and null when saved: fields that only hold numbers change in place.
 class CleanerState {
@@ -25,14 +26,14 @@ class CleanerState {
 }
 
 /**
- * Turns register reads, given in time order, into `steps` of use, each a `Measure`. It can be saved
- * between any two reads and resumed from there.
+ * Turns register reads, given in time order, into `steps` of use. It can be saved between any two
+ * reads and resumed from there.
  */
 export class RegisterCleaner {
   #wrapsAt;
   #swaps;
   #state;
-  steps = [];
+  steps = new MeasureList(USUAL_STEP_COUNT);
 
   constructor({ wrapsAt, swaps = [] }, saved) {
     this.#wrapsAt = wrapsAt;
@@ -119,17 +120,13 @@ export class RegisterCleaner {
 
   #step(to, closing, amount, reset = false) {
     const { at: from, value: opening, held } = this.#state;
-    const step = new Measure(from, to, amount, opening, closing);
-    step.estimated = !held && this.#isGap(to - from);
-    step.reset = reset;
-    this.#giveOut(step);
+    if (held) this.#hold({ from, to, amount, opening, closing, estimated: false, reset });
+    else this.steps.add(from, to, amount, flagsOf(this.#isGap(to - from), reset), opening, closing);
     this.#settle(to, closing);
   }
 
-  #giveOut(step) {
-    const { held } = this.#state;
-    if (!held) this.steps.push(step);
-    else if (held.push(step) === STEPS_TO_SHOW_PACE) this.#releaseHeld();
+  #hold(step) {
+    if (this.#state.held.push(step) === STEPS_TO_SHOW_PACE) this.#releaseHeld();
   }
 
   #releaseHeld() {
@@ -138,7 +135,7 @@ export class RegisterCleaner {
     Object.assign(this.#state, { lastStep: pace, stepBefore: pace, held: null });
     for (const step of held) {
       step.estimated = this.#isGap(step.to - step.from);
-      this.#giveOut(step);
+      this.steps.addMeasure(step);
     }
   }
 

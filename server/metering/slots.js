@@ -5,20 +5,41 @@ export const ESTIMATED = 2;
 export const PARTIAL = 4;
 export const RESET = 8;
 
-/** Stored as the values (64-bit floats holding whole millionths), then a byte of flags for each. */
+// Even the shortest day of float64 takes more bytes than this, and the longest of int32 fewer.
+const FLOATS_FROM_BYTES = 640;
+
+function fitsInt32(values) {
+  for (let slot = 0; slot < values.length; slot += 1) {
+    if ((values[slot] | 0) !== values[slot]) return false;
+  }
+  return true;
+}
+
+/**
+ * Stored as the values in whole millionths (int32 where all fit, else float64), then a byte of flags
+ * for each.
+ */
 export function packSlots({ values, slotFlags }) {
-  const bytes = Buffer.allocUnsafe(values.length * 9);
-  new Float64Array(bytes.buffer, bytes.byteOffset, values.length).set(values);
-  bytes.set(slotFlags, values.length * 8);
+  const Values = fitsInt32(values) ? Int32Array : Float64Array;
+  const flagsAt = values.length * Values.BYTES_PER_ELEMENT;
+  const bytes = Buffer.allocUnsafe(flagsAt + values.length);
+  new Values(bytes.buffer, bytes.byteOffset, values.length).set(values);
+  bytes.set(slotFlags, flagsAt);
   return bytes;
 }
 
-/** Gives a stored day its `values` and `slotFlags`. */
+/** Gives a stored day its `values` and `slotFlags`, which are only to be read. */
 export function unpackSlots(row) {
-  const { buffer, byteOffset, length } = row.slots;
-  const count = length / 9;
-  row.values = new Float64Array(buffer, byteOffset, count);
-  row.slotFlags = new Uint8Array(buffer, byteOffset + count * 8, count);
+  let { buffer, byteOffset } = row.slots;
+  const { length } = row.slots;
+  const width = length < FLOATS_FROM_BYTES ? 4 : 8;
+  const count = length / (width + 1);
+  row.slotFlags = new Uint8Array(buffer, byteOffset + count * width, count);
+  if (byteOffset % width !== 0) {
+    buffer = buffer.slice(byteOffset, byteOffset + length);
+    byteOffset = 0;
+  }
+  row.values = new (width === 4 ? Int32Array : Float64Array)(buffer, byteOffset, count);
   return row;
 }
 

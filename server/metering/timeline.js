@@ -1,5 +1,5 @@
 import { MICRO } from './amounts.js';
-import { Measure } from './measure.js';
+import { MeasureList } from './measureList.js';
 import { byStart, OVERLAP_DEPTH } from './overlaps.js';
 import { pageDayOf } from './page.js';
 import { PageStore } from './pageStore.js';
@@ -30,7 +30,7 @@ function addIntervals(measures, page, window) {
     const from = page.start + times[index];
     const to = from + durations[index];
     if (to <= window.from || from >= window.to) continue;
-    measures.push(new Measure(from, to, amount));
+    measures.add(from, to, amount, 0, NaN, NaN);
   }
 }
 
@@ -116,21 +116,18 @@ export class Timeline {
   }
 
   async #registerSteps(window) {
-    if (this.state.firstRegisterDay === null) return [];
-    const steps = await this.#stepsAround(window);
-    return steps.filter(({ from, to }) => to > window.from && from < window.to);
+    if (this.state.firstRegisterDay === null) return new MeasureList();
+    return (await this.#stepsAround(window)).trimmedTo(window);
   }
 
   async #intervals(window) {
     const { from, to } = window;
-    const intervals = [];
-    if (this.state.intervalOverhang === null) return intervals;
+    if (this.state.intervalOverhang === null) return new MeasureList();
     const [first, last] = [pageDayOf(from - this.state.intervalOverhang), pageDayOf(to - 1)];
     await this.pages.load(first, last);
-    for (let day = first; day <= last; day += 1) {
-      const page = this.pages.get(day);
-      if (page) addIntervals(intervals, page, window);
-    }
+    const pages = this.pages.between(first, last);
+    const intervals = new MeasureList(pages.reduce((sum, page) => sum + page.intervals.length, 0));
+    for (const page of pages) addIntervals(intervals, page, window);
     return intervals;
   }
 
@@ -138,7 +135,8 @@ export class Timeline {
     const steps = await this.#registerSteps(window);
     const intervals = await this.#intervals(window);
     if (steps.length === 0) return intervals;
-    return intervals.length === 0 ? steps : steps.concat(intervals).sort(byStart);
+    if (intervals.length === 0) return steps;
+    return MeasureList.of([...steps.toArray(), ...intervals.toArray()].sort(byStart));
   }
 
   /** The measures in a window, by start, with those outside it that bear on their shares. */
@@ -146,7 +144,7 @@ export class Timeline {
     let measures = await this.#overlapping(window);
     if (this.state.intervalOverhang === null) return measures;
     for (let depth = 0, covered = window; depth < OVERLAP_DEPTH; depth += 1) {
-      const extent = extentOf([covered, extentOf(measures)]);
+      const extent = extentOf([covered, measures.extent]);
       if (!reachesBeyond(extent, covered)) break;
       measures = await this.#overlapping((covered = extent));
     }

@@ -1,6 +1,7 @@
 import { groupBy } from '../support/collections.js';
 import { loadDays } from './meterDays.js';
 import { loadStates } from './meterStates.js';
+import { unpackSlots } from './slots.js';
 import { spreadOverDays } from './spreadOverDays.js';
 import { Timeline } from './timeline.js';
 
@@ -41,7 +42,9 @@ export async function loadUseWithin(db, windows, loadWholeDays = loadDays) {
     const rowsOf = async (part) => {
       if (isEmpty(part) || !states.has(meter.id)) return [];
       const measures = await new Timeline(db, meter, states.get(meter.id)).measures(part);
-      return spreadOverDays(meter, measures, part).filter((row) => row.knownSlots > 0);
+      return spreadOverDays(meter, measures, part)
+        .filter((row) => row.knownSlots > 0)
+        .map(unpackSlots);
     };
     each.rows = [...(await rowsOf(each.head)), ...each.rows, ...(await rowsOf(each.tail))];
   }

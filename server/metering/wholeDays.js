@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 import { isSqlite } from '../db/prepared.js';
 import { dayLists } from './dayRanges.js';
-import { loadDays } from './meterDays.js';
 import { dayFromSlots, unpackSlots } from './slots.js';
 
 // Handing a row from the database to JavaScript costs several times more than finding it. So the
 // database joins the slots of all the meters into one row a day.
 
+// A label is the size of a meter's slots in bytes, a sign for whether it has reads, and its id.
+const SIZE_DIGITS = 3;
 const HAS_READS = '+';
 
 function selectJoinedDays(db, meterIds, days) {
@@ -14,11 +15,10 @@ function selectJoinedDays(db, meterIds, days) {
     .selectFrom('meterDays')
     .select([
       'day',
-      sql`string_agg(case when opening is null then "meterId" else ${sql.lit(HAS_READS)} || "meterId" end, ',')`.as(
+      sql`string_agg(length(slots) || (case when opening is null then '-' else ${sql.lit(HAS_READS)} end) || "meterId", ',')`.as(
         'labels',
       ),
       sql`cast(string_agg(slots, '') as ${sql.raw(isSqlite(db) ? 'blob' : 'bytea')})`.as('slots'),
-      sql`max(length(slots))`.as('size'),
     ])
     .where('day', 'in', days)
     .where('meterId', 'in', meterIds)
@@ -51,24 +51,18 @@ export async function loadWholeDays(db, meters, firstDay, endDay) {
   const daysOf = new Map(meters.map((meter) => [meter.id, []]));
   const rowsWithReads = new Map();
   const days = [...dayLists(firstDay, endDay)].flat();
-  for (const { day, labels, slots, size } of await selectJoinedDays(db, [...daysOf.keys()], days)) {
-    const names = labels.split(',');
-    // When clocks change, days differ in length between zones, and their floats are not aligned.
-    if (size * names.length !== slots.length || size % Float64Array.BYTES_PER_ELEMENT !== 0) {
-      for (const [id, rows] of await loadDays(db, meters, day, day + 1))
-        daysOf.get(id).push(...rows);
-      continue;
-    }
-    const { buffer, byteOffset } = slots;
-    names.forEach((name, index) => {
-      const part = { buffer, byteOffset: byteOffset + index * size, length: size };
+  for (const { day, labels, slots } of await selectJoinedDays(db, [...daysOf.keys()], days)) {
+    const part = { buffer: slots.buffer, byteOffset: slots.byteOffset, length: 0 };
+    for (const label of labels.split(',')) {
+      part.byteOffset += part.length;
+      part.length = Number(label.slice(0, SIZE_DIGITS));
       const { values, slotFlags } = unpackSlots({ slots: part });
       const row = dayFromSlots(day, values, slotFlags);
-      const hasReads = name.startsWith(HAS_READS);
-      const id = hasReads ? name.slice(1) : name;
+      const id = label.slice(SIZE_DIGITS + 1);
       daysOf.get(id).push(row);
-      if (hasReads) rowsWithReads.set(id, [rowsWithReads.get(id)?.[0] ?? row, row]);
-    });
+      if (label[SIZE_DIGITS] !== HAS_READS) continue;
+      rowsWithReads.set(id, [rowsWithReads.get(id)?.[0] ?? row, row]);
+    }
   }
   await addReads(db, rowsWithReads);
   return daysOf;

@@ -25,7 +25,7 @@ test("joined days are metering's own, in any zone and whatever a meter sends", a
   const uses = Array.from({ length: 40 * 24 }, (_, hour) => (hour % 7) * 1.234567);
   await site.intervals('E-1', '2024-02-25T00:00Z', 60, uses);
   await site.registers('E-2', '2024-02-27T05:07Z', [5, 80, 3, 9, 20, 64.5, 99], 150 * HOUR);
-  await site.daily('E-3', '2024-03-01', [4, 0, null, 6]);
+  await site.daily('E-3', '2024-03-01', [4, 0, null, 6e6]);
   await site.registers('E-3', '2024-03-08T12:00Z', [100, 110, 130.25, 131]);
   await site.daily('E-3', '2024-03-20', [7]);
   await (await site.senderAt('south')).intervals('E-5', '2024-02-25T00:00Z', 60, uses);
