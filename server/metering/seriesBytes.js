@@ -59,7 +59,7 @@ export function unpackSeries(bytes, columnCount) {
     ? (bytes.length - 1 - 8 * columnCount) / valueSize
     : (bytes.length - 1) / (valueSize + 4 * columnCount);
   const view = viewOf(bytes);
-  const values = new Array(count);
+  const values = [];
   for (let index = 0; index < count; index += 1) {
     values[index] = isShort
       ? view.getInt32(1 + index * 4, true) / 1000
@@ -68,7 +68,7 @@ export function unpackSeries(bytes, columnCount) {
   const unpacked = [values];
   let at = 1 + count * valueSize;
   for (; unpacked.length <= columnCount; at += isEven ? 8 : count * 4) {
-    const column = new Array(count);
+    const column = [];
     if (isEven) {
       const [first, step] = [view.getUint32(at, true), view.getInt32(at + 4, true)];
       for (let index = 0; index < count; index += 1) column[index] = first + index * step;

@@ -15,9 +15,9 @@ function blankWorksheet(count) {
     });
   }
   const sheet = worksheets.get(count);
-  for (let slot = 0; slot < count; slot += 1) {
-    sheet.values[slot] = sheet.covered[slot] = sheet.slotFlags[slot] = 0;
-  }
+  sheet.values.fill(0);
+  sheet.covered.fill(0);
+  sheet.slotFlags.fill(0);
   return sheet;
 }
 
