@@ -2,8 +2,6 @@ import { ESTIMATED, RESET } from './slots.js';
 
 // From, to, amount, flags, opening and closing. An interval's last two are NaN.
 const WIDTH = 6;
-// Copies of this have no holes, which would have V8 box the numbers that it reads.
-const BLANKS = Array.from({ length: 1024 * WIDTH }, () => NaN);
 
 export const flagsOf = (estimated, reset) => (estimated ? ESTIMATED : 0) | (reset ? RESET : 0);
 
@@ -13,19 +11,20 @@ export const flagsOf = (estimated, reset) => (estimated ? ESTIMATED : 0) | (rese
  * days, and an object for each measure would be most of its garbage.
  */
 export class MeasureList {
-  #numbers;
+  #numbers = [];
   #offset = 0;
   length = 0;
 
-  /** It grows past `room` as needed, only more slowly. */
-  constructor(room = 0) {
-    this.#numbers = BLANKS.slice(0, room * WIDTH);
-  }
-
   static of(measures) {
-    const list = new MeasureList(measures.length);
+    const list = new MeasureList();
     for (const measure of measures) list.addMeasure(measure);
     return list;
+  }
+
+  /** Empties the list, and keeps its memory for the next measures. */
+  cleared() {
+    this.length = 0;
+    return this;
   }
 
   add(from, to, amount, flags, opening, closing) {

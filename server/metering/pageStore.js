@@ -75,13 +75,9 @@ export class PageStore {
     this.#loaded = { first: Math.min(first, loaded.first), last: Math.max(last, loaded.last) };
   }
 
-  /** The pages that there are of days that have been loaded, in order. */
-  between(firstDay, lastDay) {
-    const pages = [];
-    for (let day = firstDay; day <= lastDay; day += 1) {
-      if (this.#pages.has(day)) pages.push(this.#pages.get(day));
-    }
-    return pages;
+  /** The page of a day that has been loaded, if there is one. */
+  get(day) {
+    return this.#pages.get(day);
   }
 
   open(day) {

@@ -1,4 +1,4 @@
-import { DAY, MINUTE, SLOT } from '../support/calendar.js';
+import { DAY, MINUTE } from '../support/calendar.js';
 import { toMicro } from './amounts.js';
 import { flagsOf, MeasureList } from './measureList.js';
 
@@ -6,7 +6,6 @@ const CLIMBS_TO_CONFIRM = 2;
 const NEVER_A_GAP = 20 * MINUTE;
 const GAP_IN_USUAL_STEPS = 1.5;
 const STEPS_TO_SHOW_PACE = 3;
-const USUAL_STEP_COUNT = (2 * DAY) / SLOT;
 
 // An unknown number is NaN here and null when saved: fields that only hold numbers change in place.
 class CleanerState {
@@ -33,9 +32,9 @@ export class RegisterCleaner {
   #wrapsAt;
   #swaps;
   #state;
-  steps = new MeasureList(USUAL_STEP_COUNT);
 
-  constructor({ wrapsAt, swaps = [] }, saved) {
+  constructor({ wrapsAt, swaps = [] }, saved, steps = new MeasureList()) {
+    this.steps = steps;
     this.#wrapsAt = wrapsAt;
     this.#state = new CleanerState(JSON.parse(saved ?? '{}'));
     this.#swaps = swaps.filter((swap) => this.#state.isFresh || swap.at > this.#state.at);

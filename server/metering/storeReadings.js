@@ -7,7 +7,7 @@ import { lockSites, MeteringWrites, wholeDays } from './meteringWrites.js';
 import { PageStore } from './pageStore.js';
 import { receive } from './receive.js';
 import { StateCache } from './stateCache.js';
-import { extentOf, Timeline } from './timeline.js';
+import { extentOf, newLists, Timeline } from './timeline.js';
 
 // Bounds the memory held, and the time for which other work waits.
 const METER_DAYS_PER_ROUND = 400;
@@ -29,7 +29,10 @@ function* roundsOf(arrivals) {
 
 async function storeRound({ trx, cache, writes }, arrivals, context) {
   const states = await cache.statesOf(arrivals.map(({ meter }) => meter));
-  const timelines = arrivals.map(({ meter }, index) => new Timeline(trx, meter, states[index]));
+  const lists = newLists();
+  const timelines = arrivals.map(
+    ({ meter }, index) => new Timeline(trx, meter, states[index], lists),
+  );
   await PageStore.preload(
     trx,
     arrivals.map(({ meter, from, to }, index) =>

@@ -34,12 +34,17 @@ function addIntervals(measures, page, window) {
   }
 }
 
+export const newLists = () => ({ steps: new MeasureList(), intervals: new MeasureList() });
+
 /** Everything that one meter has sent, read as measures. */
 export class Timeline {
   // The steps from one page to the last read, where `reclean` has just found them.
   #cleaned = null;
+  #lists;
 
-  constructor(db, meter, state) {
+  /** Timelines that are worked on one after another may share their `lists`. */
+  constructor(db, meter, state, lists = newLists()) {
+    this.#lists = lists;
     this.meter = meter;
     this.state = state;
     this.pages = new PageStore(db, state);
@@ -74,7 +79,7 @@ export class Timeline {
     const { calendar } = meter.site;
     // Use is derived by whole days, so the steps are wanted from the start of this one.
     const first = await this.#resumePoint(pageDayOf(calendar.startOfDay(calendar.dayOf(from))));
-    const cleaner = new RegisterCleaner(meter, first.cleanerState);
+    const cleaner = new RegisterCleaner(meter, first.cleanerState, this.#lists.steps.cleared());
     let page = first;
     let lastGoodBefore;
     let lastReadAt;
@@ -122,12 +127,14 @@ export class Timeline {
 
   async #intervals(window) {
     const { from, to } = window;
-    if (this.state.intervalOverhang === null) return new MeasureList();
+    const intervals = this.#lists.intervals.cleared();
+    if (this.state.intervalOverhang === null) return intervals;
     const [first, last] = [pageDayOf(from - this.state.intervalOverhang), pageDayOf(to - 1)];
     await this.pages.load(first, last);
-    const pages = this.pages.between(first, last);
-    const intervals = new MeasureList(pages.reduce((sum, page) => sum + page.intervals.length, 0));
-    for (const page of pages) addIntervals(intervals, page, window);
+    for (let day = first; day <= last; day += 1) {
+      const page = this.pages.get(day);
+      if (page) addIntervals(intervals, page, window);
+    }
     return intervals;
   }
 
@@ -139,7 +146,10 @@ export class Timeline {
     return MeasureList.of([...steps.toArray(), ...intervals.toArray()].sort(byStart));
   }
 
-  /** The measures in a window, by start, with those outside it that bear on their shares. */
+  /**
+   * The measures in a window, with those outside it that bear on their shares. The list holds only
+   * until the next call.
+   */
   async measures(window) {
     let measures = await this.#overlapping(window);
     if (this.state.intervalOverhang === null) return measures;
