@@ -2,13 +2,15 @@ import { useEffect } from 'react';
 import { CrashBoundary } from '../features/crashes/CrashBoundary';
 import { reportCrash } from '../features/crashes/reportCrash';
 import { watchUncaughtErrors } from '../shared/crashes/uncaughtErrors';
-import { ConfirmDialog, LoadingState, ToastHost } from '../shared/ui';
+import { LoadingState, Overlays } from '../shared/ui';
 import { SessionGate } from './SessionGate';
 import { useAfterSignIn } from './useAfterSignIn';
 import { forgetPlace } from './useResumedNavigation';
 
+const Loading = () => <LoadingState />;
+
 function Session() {
-  const { SignedInApp = LoadingState } = useAfterSignIn();
+  const { SignedInApp = Loading } = useAfterSignIn();
   return (
     <SessionGate>
       {/* Inside the gate as well, so that a crashed app still locks. */}
@@ -26,8 +28,7 @@ export function Root() {
       <CrashBoundary>
         <Session />
       </CrashBoundary>
-      <ToastHost />
-      <ConfirmDialog />
+      <Overlays />
     </>
   );
 }

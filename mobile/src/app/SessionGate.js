@@ -1,4 +1,4 @@
-import { lazy, Suspense, useLayoutEffect } from 'react';
+import { lazy, Suspense, useLayoutEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   ConfirmServerScreen,
@@ -19,6 +19,8 @@ const UnlockSetupScreen = lazy(async () => ({
   default: (await import('./afterSignIn')).UnlockSetupScreen,
 }));
 
+const unlockScreen = () => <UnlockScreen />;
+
 // As functions, so that in a browser only the code of the step on show is run.
 const SCREENS = {
   starting: () => null,
@@ -30,8 +32,8 @@ const SCREENS = {
   invitationFailed: () => <InvitationFailedScreen />,
   noAccess: () => <NoAccessScreen />,
   choosingLock: () => <UnlockSetupScreen />,
-  locked: () => <UnlockScreen />,
-  unlocking: () => <UnlockScreen />,
+  locked: unlockScreen,
+  unlocking: unlockScreen,
   wiping: () => <SigningOutScreen />,
 };
 
@@ -39,6 +41,9 @@ const SCREENS = {
 export function SessionGate({ children }) {
   const { colors } = useTheme();
   const phase = useSession((session) => session.phase);
+  // Kept from locked to unlocking, when the time is needed for preparing the first screen.
+  const drawStep = SCREENS[phase];
+  const step = useMemo(() => drawStep?.(), [drawStep]);
   // Before the first paint, so that the stored session is looked for at once.
   useLayoutEffect(runSession, []);
 
@@ -50,7 +55,7 @@ export function SessionGate({ children }) {
           <PrivacyCover />
         </>
       ) : (
-        <Suspense>{SCREENS[phase]()}</Suspense>
+        <Suspense>{step}</Suspense>
       )}
     </View>
   );

@@ -1,16 +1,25 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { NoticeHost } from '../features/notices/NoticeHost';
+import { watchNetwork } from '../shared/api/watchDevice';
+import { useSession } from '../shared/auth';
 import { AccountData } from './AccountData';
 import { AppNavigator } from './navigation/AppNavigator';
 
-// Its requests and its push registration can wait until the first screen is drawn.
-const Notices = () => useDeferredValue(true, false) && <NoticeHost />;
+const AfterFirstScreen = ({ children }) => useDeferredValue(true, false) && children;
+
+function Listeners() {
+  const apiUrl = useSession((session) => session.apiUrl);
+  useEffect(() => watchNetwork(apiUrl), [apiUrl]);
+  return <NoticeHost />;
+}
 
 export function SignedInApp() {
   return (
     <AccountData>
       <AppNavigator>
-        <Notices />
+        <AfterFirstScreen>
+          <Listeners />
+        </AfterFirstScreen>
       </AppNavigator>
     </AccountData>
   );

@@ -7,9 +7,11 @@ import { blankDashboard } from '../features/liveFigures/blankDashboard';
 import { hostedInStack } from './navigation/hostedAs';
 import { TabsFor } from './navigation/RoleTabs';
 // On the web a module runs at its first use, unless it is imported like this.
-import '@react-native-community/netinfo';
 import '../shared/cache/keepCache';
 import './navigation/AppNavigator';
+
+// By then the real screen is drawn.
+const CLEAR_AFTER_MS = 1000;
 
 const Stack = createNativeStackNavigator();
 
@@ -32,6 +34,5 @@ export function rehearse() {
       </QueryClientProvider>
     </Activity>,
   );
-  // A root cannot be unmounted while React is at work on another.
-  return () => setTimeout(() => root.unmount());
+  return () => setTimeout(() => root.unmount(), CLEAR_AFTER_MS);
 }

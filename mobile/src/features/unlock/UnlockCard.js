@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { causeOf, triesWarning } from '../../entities/session/explain';
 import { useBiometrics } from '../../entities/session/useBiometrics';
 import { MAX_ATTEMPTS, useSession } from '../../shared/auth';
@@ -17,7 +18,7 @@ function wayOut(reason, lock) {
  * password, or nothing for the biometric; `refusal` is why the last attempt failed.
  */
 export function UnlockCard({ onAttempt, refusal, submitLabel }) {
-  const lock = useSession((session) => session.lock);
+  const lock = useSession(useShallow((session) => session.lock));
   const triesLeft = useSession((session) => session.triesLeft);
   const biometrics = useBiometrics();
   const [trying, setTrying] = useState(null);

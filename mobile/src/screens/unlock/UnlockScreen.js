@@ -15,7 +15,8 @@ async function signInInstead() {
 }
 
 export function UnlockScreen() {
-  const { notice, waitingInvitation } = useSession();
+  const refusal = useSession((session) => session.notice?.reason);
+  const waitingInvitation = useSession((session) => session.waitingInvitation);
   return (
     <EntryPage
       icon="lock-closed"
@@ -26,7 +27,7 @@ export function UnlockScreen() {
           : 'Your data is locked on this device.'
       }
     >
-      <UnlockCard onAttempt={unlock} refusal={notice?.reason} submitLabel="Unlock" />
+      <UnlockCard onAttempt={unlock} refusal={refusal} submitLabel="Unlock" />
       <Button label="Sign in instead" variant="plain" onPress={signInInstead} />
     </EntryPage>
   );

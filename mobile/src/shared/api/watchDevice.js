@@ -7,7 +7,8 @@ import { bareApi } from './http';
 
 const RECHECK_MS = 3000;
 
-function watchNetwork(apiUrl) {
+/** Reports what the device knows of its network. Returns a stop function. */
+export function watchNetwork(apiUrl) {
   // Left alone, NetInfo asks Google, or takes Android's verdict on the internet at large.
   NetInfo.configure({ reachabilityUrl: apiUrl + endpoints.ping, useNativeReachability: false });
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
@@ -34,14 +35,12 @@ export function watchDevice(apiUrl) {
   const stopTelling = useConnection.subscribe(({ online }) => onlineManager.setOnline(online));
   reportReachable(true);
   focusManager.setFocused(undefined);
-  const stopNetwork = watchNetwork(apiUrl);
   const stopPinging = pingWhileOffline(apiUrl);
   const appState = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state !== 'background'),
   );
   return () => {
     stopTelling();
-    stopNetwork();
     stopPinging();
     appState.remove();
   };

@@ -6,7 +6,7 @@ import { object } from 'yup';
 import { renderWithTheme } from '../../../testing';
 import { reportReachable } from '../api/connection';
 import { navigationRef } from '../navigation/navigationRef';
-import { ConfirmDialog, Text } from '../ui';
+import { Overlays, Text } from '../ui';
 import { FormScreen, NumberField, useSchemaForm } from '.';
 
 const Stack = createNativeStackNavigator();
@@ -38,7 +38,7 @@ beforeEach(() => {
         <Stack.Screen name="Home" component={Home} />
         <Stack.Screen name="Editor" component={Editor} />
       </Stack.Navigator>
-      <ConfirmDialog />
+      <Overlays />
     </NavigationContainer>,
   );
 });

@@ -1,28 +1,12 @@
 import { Modal, ScrollView, View } from 'react-native';
-import { create } from 'zustand';
 import { radius, space, themedStyles } from '../theme';
 import { Button } from './Button';
 import { Stack } from './Layout';
+import { answerQuestion } from './questionStore';
 import { Text } from './Text';
 
-const useQuestion = create(() => ({ question: null }));
-
-export function answerQuestion(agreed) {
-  const { question } = useQuestion.getState();
-  useQuestion.setState({ question: null });
-  question?.resolve(agreed);
-}
-
-/** Asks before something final. A question that is still open counts as declined. */
-export function confirm(wording) {
-  answerQuestion(false);
-  return new Promise((resolve) => useQuestion.setState({ question: { ...wording, resolve } }));
-}
-
-export function ConfirmDialog() {
+export function ConfirmDialog({ question }) {
   const styles = useStyles();
-  const question = useQuestion((state) => state.question);
-  if (!question) return null;
   const { title, message, confirmLabel, cancelLabel = 'Cancel', tone = 'brand' } = question;
   const decline = () => answerQuestion(false);
   return (

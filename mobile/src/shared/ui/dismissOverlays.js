@@ -1,4 +1,4 @@
-import { answerQuestion } from './ConfirmDialog';
+import { answerQuestion } from './questionStore';
 import { hideToast } from './toastStore';
 
 /** Hides the toast and declines an open question, so that neither stays over the lock screen. */
