@@ -158,3 +158,9 @@ test('a redirect that this tab did not ask for signs nobody in', async ({ page, 
   await expect(page.getByText('Signing in did not finish. Try again.')).toBeVisible();
   expect(await standIn.requests()).toEqual([]);
 });
+
+test('the first screen waits for one script only', async ({ page, standIn }) => {
+  const html = await (await page.request.get(standIn.url)).text();
+  // A second means that mobile/src/app/sharedByBundles.js lacks a module.
+  expect(html.match(/<script /g)).toHaveLength(1);
+});

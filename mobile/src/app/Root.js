@@ -4,6 +4,7 @@ import { reportCrash } from '../features/crashes/reportCrash';
 import { watchUncaughtErrors } from '../shared/crashes/uncaughtErrors';
 import { LoadingState, Overlays } from '../shared/ui';
 import { SessionGate } from './SessionGate';
+import './sharedByBundles';
 import { useAfterSignIn } from './useAfterSignIn';
 import { forgetPlace } from './useResumedNavigation';
 

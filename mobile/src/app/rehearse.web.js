@@ -5,7 +5,7 @@ import { Activity } from 'react';
 import { createRoot } from 'react-dom/client';
 import { blankDashboard } from '../features/liveFigures/blankDashboard';
 import { hostedInStack } from './navigation/hostedAs';
-import { TabsFor } from './navigation/RoleTabs';
+import { DashboardTabAlone } from './navigation/RoleTabs';
 // On the web a module runs at its first use, unless it is imported like this.
 import '../shared/cache/keepCache';
 import './navigation/AppNavigator';
@@ -28,7 +28,7 @@ export function rehearse() {
       <QueryClientProvider client={client}>
         <NavigationContainer>
           <Stack.Navigator screenLayout={hostedInStack} screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="Tabs">{() => <TabsFor role="operator" />}</Stack.Screen>
+            <Stack.Screen name="Tabs" component={DashboardTabAlone} />
           </Stack.Navigator>
         </NavigationContainer>
       </QueryClientProvider>

@@ -62,9 +62,11 @@ const optionsOf = (name, icon) => ({
   ),
 });
 
-export const RoleTabs = () => <TabsFor role={useUser().role} />;
+export const RoleTabs = () => <TabsOf tabs={TABS[useUser().role]} />;
 
-export function TabsFor({ role }) {
+export const DashboardTabAlone = () => <TabsOf tabs={TABS.operator.slice(0, 1)} />;
+
+function TabsOf({ tabs }) {
   const { colors } = useTheme();
   const cramped = useCramped();
   const { bottom } = useSafeAreaInsets();
@@ -86,7 +88,7 @@ export function TabsFor({ role }) {
         tabBarLabelPosition: 'below-icon',
       }}
     >
-      {TABS[role].map(({ name, icon, load }) => (
+      {tabs.map(({ name, icon, load }) => (
         <Tabs.Screen key={name} name={name} getComponent={load} options={optionsOf(name, icon)} />
       ))}
     </Tabs.Navigator>

@@ -1,6 +1,6 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import { StyleSheet, Text, View } from 'react-native';
-import { fonts, useTheme } from '../theme';
+import { fonts, inkOf, styleFor, useTheme } from '../theme';
 
 /**
  * Decoration only: whatever holds an icon carries its own label. It is one glyph of a font that is
@@ -8,24 +8,26 @@ import { fonts, useTheme } from '../theme';
  */
 export function Icon({ name, size = 20, color, tone }) {
   const { colors, tones } = useTheme();
-  const box = { width: size, height: size, fontSize: size, lineHeight: size };
-  const ink = { color: color ?? tones[tone]?.text ?? colors.secondary };
+  const ink = inkOf(color ?? tones[tone]?.text ?? colors.secondary);
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, box, ink]}>
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, boxOf(size), ink]}>
       {String.fromCodePoint(glyphs[name] ?? glyphs.help)}
     </Text>
   );
 }
 
 export function IconBadge({ icon, tone = 'brand', size = 50 }) {
-  const { tint, mark } = useTheme().tones[tone];
-  const circle = { width: size, height: size, borderRadius: size / 2 };
+  const paint = paintOf(useTheme().tones[tone]);
   return (
-    <View style={[styles.badge, circle, { backgroundColor: tint, borderColor: `${mark}33` }]}>
+    <View style={[styles.badge, circleOf(size), paint]}>
       <Icon name={icon} tone={tone} size={Math.round(size * 0.46)} />
     </View>
   );
 }
+
+const boxOf = styleFor((size) => ({ width: size, height: size, fontSize: size, lineHeight: size }));
+const circleOf = styleFor((size) => ({ width: size, height: size, borderRadius: size / 2 }));
+const paintOf = styleFor(({ tint, mark }) => ({ backgroundColor: tint, borderColor: `${mark}33` }));
 
 const styles = StyleSheet.create({
   glyph: {

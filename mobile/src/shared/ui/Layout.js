@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { space, useTheme } from '../theme';
+import { space, styleFor, useTheme } from '../theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
+const gapOf = styleFor((gap) => ({ gap: space[gap] ?? gap }));
+
 export function Stack({ gap = 'between', style, ...props }) {
-  return <View style={[{ gap: space[gap] ?? gap }, style]} {...props} />;
+  return <View style={[gapOf(gap), style]} {...props} />;
 }
 
 export function Row({ gap = 'snug', spread, wrap, style, ...props }) {

@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { fonts, themedStyles, useTheme } from '../theme';
+import { fonts, inkOf, themedStyles, useTheme } from '../theme';
 
 // Headings are large already, so they grow less with the system's text size.
 export const LARGEST_HEADING = 1.3;
@@ -15,7 +15,7 @@ export function Text({ variant = 'body', tone, color, center, style, ...props })
   return (
     <NativeText
       maxFontSizeMultiplier={GROWTH_LIMITS[variant] ?? 2}
-      style={[styles[variant], center && styles.center, ink && { color: ink }, style]}
+      style={[styles[variant], center && styles.center, ink && inkOf(ink), style]}
       {...props}
     />
   );
