@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { dark, light } from './palettes';
+import { sheetFor } from './styleFor';
 
 const Palette = createContext(light);
 
@@ -10,12 +11,10 @@ export function ThemeProvider({ children }) {
 
 export const useTheme = () => useContext(Palette);
 
-/** Turns `(theme) => styles` into a hook. Each theme's sheet is made once, on first use. */
+/** Turns `(theme) => styles` into a hook. */
 export function themedStyles(describe) {
-  const sheets = new Map();
+  const sheetOf = sheetFor(describe);
   return function useStyles() {
-    const theme = useTheme();
-    if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(describe(theme)));
-    return sheets.get(theme);
+    return sheetOf(useTheme());
   };
 }
