@@ -74,8 +74,9 @@ export function sortOut(sentReadings, { metersBySerial, site, now }) {
     if (!arrival && metersBySerial.has(sent?.serial)) {
       bySerial.set(sent.serial, (arrival = arrivals.of(metersBySerial.get(sent.serial))));
     }
-    const isBlock = listOf(sent) != null;
-    count += (isBlock && Array.isArray(listOf(sent)) && listOf(sent).length) || 1;
+    const list = listOf(sent);
+    const isBlock = list != null;
+    count += Array.isArray(list) ? list.length || 1 : 1;
     if (count > MOST_READINGS) throw tooMany();
     let reason =
       problemWithSender(sent, arrival?.meter, site) ?? (isBlock ? problemWithBlock(sent) : null);
