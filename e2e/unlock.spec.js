@@ -161,6 +161,6 @@ test('a redirect that this tab did not ask for signs nobody in', async ({ page, 
 
 test('the first screen waits for one script only', async ({ page, standIn }) => {
   const html = await (await page.request.get(standIn.url)).text();
-  // A second means that mobile/src/app/sharedByBundles.js lacks a module.
+  // A second means that mobile/src/app/sharedByBundles.web.js lacks a module.
   expect(html.match(/<script /g)).toHaveLength(1);
 });

@@ -8,6 +8,7 @@ import './sharedByBundles';
 import { useAfterSignIn } from './useAfterSignIn';
 import { forgetPlace } from './useResumedNavigation';
 
+// Wrapped, so that a browser runs its module only if it is shown.
 const Loading = () => <LoadingState />;
 
 function Session() {

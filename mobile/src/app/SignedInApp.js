@@ -7,6 +7,7 @@ import { AppNavigator } from './navigation/AppNavigator';
 
 const AfterFirstScreen = ({ children }) => useDeferredValue(true, false) && children;
 
+// Their requests and the push registration can wait until the first screen is drawn.
 function Listeners() {
   const apiUrl = useSession((session) => session.apiUrl);
   useEffect(() => watchNetwork(apiUrl), [apiUrl]);
