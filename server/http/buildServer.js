@@ -18,6 +18,7 @@ import { usageRoutes } from '../usage/routes.js';
 import { answerError } from './answerError.js';
 import { buildValidator, parseJsonBodies } from './jsonBodies.js';
 import { noContent } from './schemas.js';
+import { stopPromptly } from './stopPromptly.js';
 import { serveWebApp } from './webApp.js';
 
 const SUBJECTS = [
@@ -99,6 +100,7 @@ export async function buildServer(platform, { backOffice, prepare }) {
     schemaController: { compilersFactory: { buildValidator } },
   });
   parseJsonBodies(app);
+  stopPromptly(app);
   await prepare?.(app);
   app.setErrorHandler(answerError(platform));
   await app.register(helmet, SECURITY_HEADERS);

@@ -50,7 +50,7 @@ export function createFaultSwitch() {
         if (request.url.startsWith('/api/')) reply.header('connection', 'close');
         if (losingReply.has(request)) request.socket.destroy();
       });
-      // A browser's unused connections would otherwise hold the server open.
+      // A request that a fault is delaying would otherwise hold the server open.
       app.addHook('preClose', async () => app.server.closeAllConnections());
     },
     add(fault) {
