@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { space } from '../theme';
 import { IndexAxis, LARGEST_AXIS_TEXT, ValueAxis, valueAxisWidth } from './Axes';
@@ -22,13 +22,9 @@ function coloured(series, palette) {
 }
 
 /** Draws the marks once for each change of data or size, however the finger moves. */
-function Plot({ shape, frame, labelAt, unit, palette }) {
-  const marks = useMarks();
+function Plot({ Marks, frame, labelAt, unit, palette }) {
   const [touched, handlers] = useTouchedIndex(frame.scale);
-  const drawn = useMemo(() => {
-    const Marks = marks?.[shape];
-    return Marks && <Marks {...frame} />;
-  }, [marks, shape, frame]);
+  const drawn = useMemo(() => Marks && <Marks {...frame} />, [Marks, frame]);
   return (
     <View testID="chart-plot" style={{ width: frame.width, height: frame.height }} {...handlers}>
       <View style={styles.layers}>
@@ -56,6 +52,9 @@ export function Chart({
   height = 180,
   onBrand = false,
 }) {
+  const Marks = useMarks()?.[shape];
+  // Axes say nothing without marks, so they do not hold up a first paint that has none.
+  const hasAxes = useDeferredValue(true, Boolean(Marks));
   const palette = usePalette(onBrand);
   const screen = useWindowDimensions();
   const [outerWidth, setOuterWidth] = useState(screen.width - USUAL_MARGINS);
@@ -91,13 +90,19 @@ export function Chart({
             ]}
           />
         ))}
-        <ValueAxis grid={grid} {...axis} />
+        {hasAxes && <ValueAxis grid={grid} {...axis} />}
         <Plot
-          {...{ shape, labelAt, unit, palette }}
+          {...{ Marks, labelAt, unit, palette }}
           frame={{ series, scale, width, height, count }}
         />
       </View>
-      <IndexAxis count={count} tickAt={tickAt} every={tickEvery} first={firstTick} {...axis} />
+      <IndexAxis
+        count={hasAxes ? count : 0}
+        tickAt={tickAt}
+        every={tickEvery}
+        first={firstTick}
+        {...axis}
+      />
     </View>
   );
 }
