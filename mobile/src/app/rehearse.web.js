@@ -1,56 +1,61 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { startTransition, Suspense, use, useLayoutEffect } from 'react';
 import { createRoot } from 'react-dom/client';
-import { blankDashboard } from '../features/liveFigures/blankDashboard';
-import { hostedInStack } from './navigation/hostedAs';
-import { DashboardTabAlone } from './navigation/RoleTabs';
+import { BlankDashboard, BlankNavigators } from './blankScenes';
 // On the web a module runs at its first use, unless it is imported like this.
 import '../shared/cache/keepCache';
 import './navigation/AppNavigator';
 
-const Stack = createNativeStackNavigator();
 const NEVER = new Promise(() => {});
 
-let isRehearsed = false;
+const scenesLeft = [BlankNavigators, BlankDashboard];
 
 // What is drawn before this is never committed, and so runs no effects.
 const HoldBack = () => use(NEVER);
 
-function Finish({ clear }) {
-  useLayoutEffect(() => {
-    isRehearsed = true;
-    clear();
-  }, [clear]);
+function Finish({ onDrawn }) {
+  useLayoutEffect(onDrawn, [onDrawn]);
   return null;
 }
 
-/**
- * A first screen costs a browser far more than a second: its modules run and its styles are
- * compiled. Drawing a blank one off the page, while the person unlocks, pays that early. It yields
- * to typing unless `atOnce`. Gives a function that ends it.
- */
-export function rehearse({ atOnce }) {
-  if (isRehearsed) return undefined;
-  const client = new QueryClient({ defaultOptions: { queries: { initialData: blankDashboard } } });
+/** Gives a function that abandons the drawing. */
+function drawOffThePage(Scene, { atOnce, onDrawn }) {
   const root = createRoot(document.createElement('div'));
   // A root cannot be unmounted while React is at work.
   const clear = () => queueMicrotask(() => root.unmount());
+  function finish() {
+    clear();
+    onDrawn();
+  }
   const draw = () =>
     root.render(
-      <Suspense fallback={<Finish clear={clear} />}>
-        <QueryClientProvider client={client}>
-          <NavigationContainer>
-            <Stack.Navigator screenLayout={hostedInStack} screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="Tabs" component={DashboardTabAlone} />
-            </Stack.Navigator>
-          </NavigationContainer>
-        </QueryClientProvider>
+      <Suspense fallback={<Finish onDrawn={finish} />}>
+        <Scene />
         <HoldBack />
       </Suspense>,
     );
   if (atOnce) draw();
   else startTransition(draw);
   return clear;
+}
+
+/**
+ * A first screen costs a browser far more than a second: its modules run and its styles are
+ * compiled. Drawing a blank one while the person unlocks pays that early. It yields to typing unless
+ * `atOnce`, and always between scenes, so that a quick unlock waits for one at most. Gives a function
+ * that ends it.
+ */
+export function rehearse({ atOnce }) {
+  let abandon;
+  function drawNext() {
+    if (scenesLeft.length === 0) return;
+    abandon = drawOffThePage(scenesLeft[0], { atOnce, onDrawn });
+  }
+  function onDrawn() {
+    scenesLeft.shift();
+    // With no delay, the timer would run ahead of others that fell due meanwhile.
+    const timer = setTimeout(drawNext, 1);
+    abandon = () => clearTimeout(timer);
+  }
+  drawNext();
+  return () => abandon?.();
 }

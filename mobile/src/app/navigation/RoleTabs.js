@@ -64,9 +64,7 @@ const optionsOf = (name, icon) => ({
 
 export const RoleTabs = () => <TabsOf tabs={TABS[useUser().role]} />;
 
-export const DashboardTabAlone = () => <TabsOf tabs={TABS.operator.slice(0, 1)} />;
-
-function TabsOf({ tabs }) {
+export function TabsOf({ tabs }) {
   const { colors } = useTheme();
   const cramped = useCramped();
   const { bottom } = useSafeAreaInsets();
