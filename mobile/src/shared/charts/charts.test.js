@@ -54,6 +54,8 @@ test.each([
   expect(screen.getByRole('img')).toHaveAccessibleName(
     'Use. Highest 3 kWh, Day 5, partly estimated. Some data is missing',
   );
+  expect(screen.getByText('Day 1')).toBeOnTheScreen();
+  expect(screen.getByText('0')).toBeOnTheScreen();
   expect(screen.getAllByTestId('chart-gap')).toHaveLength(1);
   const dashed = screen.UNSAFE_getAllByType(Path).filter((path) => path.props.strokeDasharray);
   expect(dashed).toHaveLength(1);
