@@ -106,6 +106,30 @@ test('pins keep their place on the plan at any size', async ({ page, standIn }) 
   await expect(page.getByText('No reading for 2 h')).toBeVisible();
 });
 
+test('a long list draws only the rows nearby, wherever it comes to rest', async ({
+  page,
+  standIn,
+}) => {
+  await addMeters(standIn, 2000);
+  await openDashboard(page, standIn);
+  await openDeck(page);
+  const rows = page.getByTestId('meter-row');
+  await rows.first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    expect(await rows.last().evaluate((row) => row.parentElement.offsetTop)).toBeGreaterThan(
+      20_000,
+    );
+  }).toPass({ intervals: [100] });
+
+  // Steps smaller than the space between rows, so that the screen's edge comes to lie in it.
+  for (let step = 0; step < 32; step += 1) {
+    await page.mouse.wheel(0, -8);
+    await page.waitForTimeout(250);
+    expect(await rows.count()).toBeLessThan(80);
+  }
+});
+
 test('2,000 meters are listed a screenful at a time', async ({ page, standIn }) => {
   await addMeters(standIn, 2000);
   await openDashboard(page, standIn);

@@ -1,4 +1,5 @@
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { space } from '../theme';
 import { Stack } from './Layout';
 import { hasDataToShow, NoData, RefreshFailure } from './QueryView';
 import { pageContent, ScreenFrame } from './ScreenFrame';
@@ -8,6 +9,8 @@ import { EmptyState, LoadingState } from './States';
 import { useRefresh } from './useRefresh';
 
 const idOf = (item) => item.id;
+
+const RowSpace = () => <View style={styles.rowSpace} />;
 
 /** A virtualised page of a query's items, which loads the next page as its end comes near. */
 export function ListScreen({
@@ -49,7 +52,9 @@ export function ListScreen({
         data={ready ? (items ?? query.data.items ?? query.data) : []}
         renderItem={({ item, index }) => renderItem(item, index)}
         keyExtractor={keyOf}
+        ItemSeparatorComponent={RowSpace}
         ListHeaderComponent={top || null}
+        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
           ready ? empty && <EmptyState {...empty} /> : <NoData query={query} loading={loading} />
         }
@@ -58,8 +63,15 @@ export function ListScreen({
         initialNumToRender={firstRows}
         windowSize={7}
         refreshControl={refreshControl}
-        contentContainerStyle={pageContent}
+        contentContainerStyle={[pageContent, styles.content]}
       />
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  // A gap belongs to no row, and when the screen's edge lies in one, the list draws every row.
+  content: { gap: 0 },
+  rowSpace: { height: space.between },
+  header: { marginBottom: space.between },
+});
