@@ -4,8 +4,8 @@ import { Agent, request } from 'node:http';
 import { connect } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { bodyOf, steadyHarbour } from '../operations/testing/steadyHarbour.js';
+import { eventually } from '../testing/eventually.js';
 import { testInstallation } from '../testing/installation.js';
 
 // Far below the time for which a client may keep a connection, and not a measure of speed.
@@ -16,10 +16,6 @@ async function openUnusedConnection(t, { url }) {
   const socket = connect(port, hostname).on('error', () => {});
   t.after(() => socket.destroy());
   await once(socket, 'connect');
-}
-
-async function untilRefusing({ url }) {
-  while ((await fetch(`${url}/api/ping`).catch(() => null))?.ok) await sleep(20);
 }
 
 test('emc serve stops though a browser holds a connection open', SOON, async (t) => {
@@ -47,7 +43,7 @@ test('emc serve stores and answers an ingest in hand before it stops', SOON, asy
   await once(ingest, 'continue');
 
   const stopped = server.stop('SIGTERM');
-  await untilRefusing(server);
+  await eventually(() => assert.rejects(fetch(`${server.url}/api/ping`)));
   ingest.end(JSON.stringify({ readings: [{ serial: 'E-1', at: new Date(), power: 7 }] }));
   const [answer] = await once(ingest, 'response');
 
