@@ -63,15 +63,14 @@ export function ListScreen({
         initialNumToRender={firstRows}
         windowSize={7}
         refreshControl={refreshControl}
-        contentContainerStyle={[pageContent, styles.content]}
+        contentContainerStyle={pageContent}
       />
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  // A gap belongs to no row, and when the screen's edge lies in one, the list draws every row.
-  content: { gap: 0 },
+  // Not a flex gap: that belongs to no row, and with the screen's edge in one, every row is drawn.
   rowSpace: { height: space.between },
   header: { marginBottom: space.between },
 });

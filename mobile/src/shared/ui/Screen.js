@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '../theme';
 import { QueryView } from './QueryView';
 import { pageContent, ScreenFrame } from './ScreenFrame';
 import { scrolling } from './scrolling';
@@ -11,7 +12,7 @@ export function Screen({ centered, alsoRefresh, children, ...frame }) {
       <ScrollView
         {...scrolling}
         refreshControl={refreshControl}
-        contentContainerStyle={[pageContent, centered && styles.centered]}
+        contentContainerStyle={[pageContent, styles.spaced, centered && styles.centered]}
       >
         {children}
       </ScrollView>
@@ -29,4 +30,7 @@ export function QueryScreen({ loading, children, ...screen }) {
   );
 }
 
-const styles = StyleSheet.create({ centered: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  spaced: { gap: space.between },
+  centered: { justifyContent: 'center' },
+});

@@ -16,7 +16,6 @@ export const pageContent = StyleSheet.create({
   page: {
     ...column,
     flexGrow: 1,
-    gap: space.between,
     padding: space.screen,
     paddingTop: space.between,
   },
